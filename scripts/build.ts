@@ -1,0 +1,62 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import { run } from './run.ts';
+
+const NOT_SHIPPED = /\.test\.tsx?$|[\\/]testing[\\/]/;
+
+const filesIn = (path: string): string[] =>
+  statSync(path).isDirectory()
+    ? readdirSync(path).flatMap((name) => filesIn(join(path, name)))
+    : [path];
+
+/** Builds one part, unless it was last built from the same sources. */
+async function buildIfChanged(part: string, sources: string[], task: () => unknown) {
+  const hash = createHash('sha256');
+  const paths = ['package-lock.json', 'scripts', 'shared/src', ...sources].filter(existsSync);
+  for (const file of paths.flatMap(filesIn)) {
+    if (!NOT_SHIPPED.test(file)) hash.update(file).update(readFileSync(file));
+  }
+  const digest = hash.digest('hex');
+
+  const stamp = `dist/.built-${part}`;
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
+  await task();
+  writeFileSync(stamp, digest);
+}
+
+const bundleExecutable = () =>
+  build({
+    entryPoints: { cli: 'cli/src/main.ts' },
+    outdir: 'dist',
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: ['better-sqlite3', 'pg-native'],
+    banner: {
+      js: [
+        '#!/usr/bin/env node',
+        // The CommonJS packages in the bundle call `require` for Node's own modules.
+        "import { createRequire as createBundleRequire } from 'node:module';",
+        'const require = createBundleRequire(import.meta.url);',
+      ].join('\n'),
+    },
+  });
+
+const exportWebApp = () => run('expo export --platform web --output-dir ../dist/web', 'mobile');
+
+mkdirSync('dist', { recursive: true });
+const [only] = process.argv.slice(2);
+if (only !== 'web') {
+  await buildIfChanged('cli', ['cli/src', 'server/src', 'controller/src'], bundleExecutable);
+}
+if (only !== 'cli') {
+  const sources = ['src', 'public', 'assets', 'index.ts', 'app.config.ts'];
+  await buildIfChanged(
+    'web',
+    sources.map((name) => join('mobile', name)),
+    exportWebApp,
+  );
+}
