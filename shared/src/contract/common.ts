@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import type { Range } from './limits.ts';
+
+/** An instant as the API writes it: ISO 8601. */
+export const instantSchema = z.iso.datetime({ offset: true });
+
+/** An instant as the controller link writes it: milliseconds since 1970. */
+export const epochMsSchema = z.int().min(0).max(Date.UTC(9999, 0));
+
+export const circuitSchema = z.enum(['ch', 'dhw']);
+export type Circuit = z.infer<typeof circuitSchema>;
+export const CIRCUITS = circuitSchema.options;
+
+export const perCircuit = <Value extends z.ZodType>(value: Value) =>
+  z.object({ ch: value, dhw: value });
+
+export function wholeDegreesSchema({ min, max }: Range) {
+  const error = `Must be a whole number from ${min} to ${max} °C`;
+  return z.int({ error }).min(min, { error }).max(max, { error });
+}
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = z
+  .string()
+  .trim()
+  .max(64)
+  .refine(isTimeZone, 'Not a known time zone. Use a name such as Europe/Warsaw');
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email('Enter an e-mail address, such as name@example.com'));
+
+/** Both sockets carry JSON frames of this shape. */
+export const frameSchema = <Type extends `${string}:${string}`, Payload extends z.ZodType>(
+  type: Type,
+  payload: Payload,
+) => z.object({ type: z.literal(type), payload });
+
+export type PayloadOf<
+  Frame extends { type: string; payload: unknown },
+  Type extends Frame['type'],
+> = Extract<Frame, { type: Type }>['payload'];
+
+/** Every answer carries the server's time in epoch ms, so that ages are right on a phone whose clock is not. */
+export const SERVER_TIME_HEADER = 'server-time';

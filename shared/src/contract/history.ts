@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { instantSchema } from './common.ts';
+import { lenientModeSchema, measuredSchema, sensorsSchema } from './status.ts';
+
+/** Without `to`, up to now; without `from`, the 24 hours before `to`. */
+export const historyQuerySchema = z.object({
+  from: instantSchema.optional(),
+  to: instantSchema.optional(),
+});
+export type HistoryQuery = z.infer<typeof historyQuerySchema>;
+
+export const historyPointSchema = z.object({
+  at: instantSchema,
+  boilerTempC: measuredSchema,
+  dhwTempC: measuredSchema,
+  flueTempC: measuredSchema,
+  outdoorTempC: measuredSchema,
+  roomTempC: measuredSchema,
+  sensors: sensorsSchema,
+  powerPct: z.number().nullable(),
+  activeSetC: measuredSchema,
+  activeDhwSetC: measuredSchema,
+  mode: lenientModeSchema,
+});
+export type HistoryPoint = z.infer<typeof historyPointSchema>;
+
+const spanSchema = z.object({ from: instantSchema, to: instantSchema });
+
+export const historySchema = z.object({
+  /** Oldest first. A thinned stretch gives two points, which hold each series' lowest and highest value. */
+  points: z.array(historyPointSchema),
+  /** Stretches between two points in which nothing was reported. A chart breaks its line there. */
+  gaps: z.array(spanSchema),
+  modes: z.array(spanSchema.extend({ mode: lenientModeSchema })),
+  alarms: z.array(z.object({ at: instantSchema, code: z.int(), text: z.string() })),
+});
+export type History = z.infer<typeof historySchema>;
+
+/** Since midnight in the boiler's zone, over the time that was observed. */
+export const dayFiguresSchema = z.object({
+  burnerHours: z.number(),
+  ignitions: z.int(),
+  /** While burning; null when it has not burnt. */
+  averagePowerPct: z.number().nullable(),
+});
+export type DayFigures = z.infer<typeof dayFiguresSchema>;
