@@ -1,0 +1,59 @@
+import { mkdirSync } from 'node:fs';
+import { homedir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { InvalidArgumentError, Option } from 'commander';
+
+const DEFAULT_PORT = 8480;
+const HIGHEST_PORT = 65_535;
+
+function parsePort(text: string): number {
+  if (/^\d+$/.test(text.trim()) && Number(text) <= HIGHEST_PORT) return Number(text);
+  throw new InvalidArgumentError(`A port is a whole number from 0 to ${HIGHEST_PORT}.`);
+}
+
+function parseFolder(text: string): string {
+  if (text.trim() === '') throw new InvalidArgumentError('Name a folder.');
+  return resolve(text);
+}
+
+export const portOption = () =>
+  new Option('--port <number>', 'port to listen on; 0 picks a free one')
+    .env('PORT')
+    .argParser(parsePort)
+    .default(DEFAULT_PORT);
+
+export const hostOption = () =>
+  new Option('--host <address>', 'address to listen on').env('HOST').default('127.0.0.1');
+
+export const dataDirOption = () =>
+  new Option('--data-dir <folder>', 'where data is kept')
+    .env('DATA_DIR')
+    .argParser(parseFolder)
+    .default(join(homedir(), '.boiler-monitor'), '~/.boiler-monitor');
+
+export const publicUrlOption = () =>
+  new Option('--public-url <url>', 'the address at which phones reach the server').env(
+    'PUBLIC_URL',
+  );
+
+export const databaseUrlOption = () =>
+  new Option('--database-url <url>', 'a PostgreSQL database to use in place of SQLite').env(
+    'DATABASE_URL',
+  );
+
+export const smtpUrlOption = () =>
+  new Option('--smtp-url <url>', 'the mail server for invitations, resets and alarms').env(
+    'SMTP_URL',
+  );
+
+/** Each part has a folder of its own, so that a demo never touches a real server's data. */
+export type Part = 'server' | 'gateway' | 'demo';
+
+export const folderOf = (dataDir: string, part: Part) => join(dataDir, part);
+
+/** Only its owner may read it: it holds secrets. */
+export function makeFolder(dataDir: string, part: Part): string {
+  const folder = folderOf(dataDir, part);
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  return folder;
+}
