@@ -15,6 +15,18 @@ export const modeSchema = z.enum([
 ]);
 export type Mode = z.infer<typeof modeSchema>;
 
+export const MODE_WORDS = {
+  off: 'Off',
+  standby: 'Standby',
+  ignition: 'Ignition',
+  work: 'Work',
+  supervision: 'Supervision',
+  extinguishing: 'Extinguishing',
+  cleaning: 'Cleaning',
+  alarm: 'Alarm',
+  other: 'Other',
+} as const satisfies Record<Mode, string>;
+
 /** Readers use this one, so that a mode from a newer controller or server shows as Other. */
 export const lenientModeSchema = modeSchema.catch('other');
 

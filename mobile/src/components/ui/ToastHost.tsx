@@ -1,0 +1,83 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { dismissToast, useToastStore, type Toast } from '../../store/toastStore';
+import { colors, radius, size, space } from '../../theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+/** Good news can go by unread; a failure stays long enough to be read twice. */
+const TONES = {
+  success: { icon: 'check-circle', color: colors.good, shownMs: 4000 },
+  info: { icon: 'bell', color: colors.blue, shownMs: 8000 },
+  error: { icon: 'alert-circle', color: colors.red, shownMs: 8000 },
+} as const;
+
+/** Keeps a toast above a screen's bottom buttons. */
+const LIFT = size.button + 2 * space.xl;
+
+export function ToastHost() {
+  const toast = useToastStore((state) => state.toast);
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(dismissToast, TONES[toast.tone].shownMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View aria-live="polite" style={[styles.host, { bottom: bottom + LIFT }]}>
+      {toast && <ToastPill {...toast} />}
+    </View>
+  );
+}
+
+function ToastPill({ tone, message, action }: Toast) {
+  const { icon, color } = TONES[tone];
+  return (
+    <Row
+      role={tone === 'error' ? 'alert' : 'status'}
+      style={[styles.pill, !action && styles.inert]}
+    >
+      <Icon name={icon} size={16} color={color} />
+      <Text variant="hint" weight="bold" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          kind="quiet"
+          label={action.label}
+          onPress={() => {
+            dismissToast();
+            action.onPress();
+          }}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: space.xl,
+    right: space.xl,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  pill: {
+    maxWidth: '100%',
+    paddingHorizontal: space.xl,
+    backgroundColor: colors.raised,
+    borderColor: colors.outline,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
+  inert: { pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingVertical: space.lg },
+});
