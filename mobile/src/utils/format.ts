@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@boiler/shared/clock';
 import type { TempUnit } from '@boiler/shared/contract/user';
 import { roundTo, shownReading, shownSetpoint } from '@boiler/shared/rules/units';
-import { tz } from '@date-fns/tz';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { wallClockAt } from '@boiler/shared/schedule/wallClock';
+import { toWallTime } from '@boiler/shared/schedule/wallTime';
 import { format } from 'date-fns/format';
 import { t } from 'i18next';
 
@@ -32,30 +32,37 @@ export const spokenReading = spoken(shownReading);
 export const kgText = (kg: number | null) =>
   kg === null ? DASH : t('common.kg', { value: roundTo(kg, 1) });
 
-/** Any date-fns pattern, in the boiler's zone. */
-export const formatInZone = (at: Moment, timeZone: string, pattern: string) =>
-  format(at, pattern, { in: tz(timeZone) });
+const wallClock = (at: Moment, timeZone: string) => wallClockAt(new Date(at).getTime(), timeZone);
 
-/** "16:48" */
-export const clockText = (at: Moment, timeZone: string) => formatInZone(at, timeZone, 'HH:mm');
+/** Days since 1970 by a date-fns pattern. Noon keeps the phone's own clock changes out of it. */
+export const calendarText = (date: number, pattern: string) =>
+  format(new Date(1970, 0, 1 + date, 12), pattern);
+
+/** The date in the boiler's zone, by a date-fns pattern such as "EEE d". */
+export const dateText = (at: Moment, timeZone: string, pattern: string) =>
+  calendarText(wallClock(at, timeZone).date, pattern);
+
+/** "16:48" in the boiler's zone. */
+export const clockText = (at: Moment, timeZone: string) =>
+  toWallTime(wallClock(at, timeZone).minute);
 
 const daysFromToday = (at: Moment, now: number, timeZone: string) =>
-  differenceInCalendarDays(at, now, { in: tz(timeZone) });
+  wallClock(at, timeZone).date - wallClock(now, timeZone).date;
 
 /** "Today", "Yesterday", "Mon 4 Jan", or with the year where it differs. */
 export function dayText(at: Moment, now: number, timeZone: string): string {
   const days = daysFromToday(at, now, timeZone);
   if (days === 0) return t('common.today');
   if (Math.abs(days) === 1) return t(days < 0 ? 'common.yesterday' : 'common.tomorrow');
-  const thisYear = formatInZone(at, timeZone, 'y') === formatInZone(now, timeZone, 'y');
-  return formatInZone(at, timeZone, thisYear ? 'EEE d MMM' : 'd MMM y');
+  const thisYear = dateText(at, timeZone, 'y') === dateText(now, timeZone, 'y');
+  return dateText(at, timeZone, thisYear ? 'EEE d MMM' : 'd MMM y');
 }
 
 /** As short as is clear: "16:48" today, "Mon 16:48" within the week, else "4 Jan 16:48". */
 export function momentText(at: Moment, now: number, timeZone: string): string {
   const days = Math.abs(daysFromToday(at, now, timeZone));
-  if (days === 0) return clockText(at, timeZone);
-  return formatInZone(at, timeZone, days < 7 ? 'EEE HH:mm' : 'd MMM HH:mm');
+  const time = clockText(at, timeZone);
+  return days === 0 ? time : `${dateText(at, timeZone, days < 7 ? 'EEE' : 'd MMM')} ${time}`;
 }
 
 /** "8 s", "28 min", "2 h 5 min", "3 days" */

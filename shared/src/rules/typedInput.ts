@@ -1,5 +1,6 @@
 import type { Range } from '../contract/limits.ts';
 import type { TempUnit } from '../contract/user.ts';
+import { MINUTES_A_DAY } from '../schedule/wallTime.ts';
 import { isWithin } from './ranges.ts';
 import { shownSetpoint, toCelsius } from './units.ts';
 
@@ -45,7 +46,6 @@ export function parseSetpoint(
 
 export type TimeProblem = 'empty' | 'notATime' | 'startAtEndOfDay';
 
-const MINUTES_A_DAY = 24 * 60;
 const TIME = /^(\d{1,2}?)(?:[:.,h ]?(\d{2}))?h? ?(?:([ap])\.?(?:m\.?)?)?$/;
 
 /** Gives minutes after midnight. Midnight is 0 as a start and 1440 as an end. */
