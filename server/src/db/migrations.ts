@@ -1,0 +1,26 @@
+import { createAlarmTables } from '../alarms/alarms.migration.ts';
+import { createCommandTables } from '../commands/commands.migration.ts';
+import { createDeviceTables } from '../devices/devices.migration.ts';
+import { createEventTables } from '../events/events.migration.ts';
+import { createPairingTables } from '../pairing/pairing.migration.ts';
+import { createScheduleTables } from '../schedules/schedules.migration.ts';
+import { createStatusTables } from '../status/status.migration.ts';
+import type { SchemaChange } from './columns.ts';
+
+/** They run in the order of their names. A released one never changes: add another. */
+export const MIGRATIONS: Record<string, SchemaChange> = {
+  '001-accounts': (db) =>
+    db.schema
+      .createTable('users')
+      .addColumn('id', 'text', (column) => column.primaryKey())
+      .addColumn('name', 'text')
+      .addColumn('tempUnit', 'text')
+      .execute(),
+  '002-devices': createDeviceTables,
+  '003-pairing': createPairingTables,
+  '004-status': createStatusTables,
+  '005-commands': createCommandTables,
+  '006-schedules': createScheduleTables,
+  '007-alarms': createAlarmTables,
+  '008-events': createEventTables,
+};

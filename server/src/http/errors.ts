@@ -1,0 +1,31 @@
+import { ERROR_STATUS, type ErrorBody } from '@boiler/shared/contract/error';
+import { MAX_MESSAGE_BYTES } from '@boiler/shared/contract/limits';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError } from './apiError.ts';
+
+function describeInvalid({ validation = [], validationContext }: FastifyError): string {
+  const [first] = validation;
+  const field = first?.instancePath.slice(1).replaceAll('/', '.');
+  return `${field || validationContext}: ${first?.message}`;
+}
+
+function toApiError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.validation) return new ApiError('invalid', describeInvalid(error));
+
+  const { statusCode = 500, message } = error;
+  if (statusCode === 413) {
+    return new ApiError('tooLarge', `A body can have at most ${MAX_MESSAGE_BYTES / 1024} KiB.`);
+  }
+  if (statusCode < 500) return new ApiError('invalid', message);
+  return new ApiError('internal', 'The server could not do that. Try again in a moment.');
+}
+
+/** Gives every failure the shape `{ error: { code, message } }`. */
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { code, message } = toApiError(error);
+  if (code === 'internal') request.log.error({ err: error, req: request }, 'A request failed');
+  if (code === 'unauthorized') reply.header('www-authenticate', 'Bearer');
+  const body: ErrorBody = { error: { code, message } };
+  void reply.status(ERROR_STATUS[code]).type('application/json').send(JSON.stringify(body));
+}

@@ -1,0 +1,13 @@
+import type { StatusSnapshot } from '@boiler/shared/contract/status';
+import type { Json } from '../db/columns.ts';
+
+export interface StatusTables {
+  /** One row for each device that has reported. */
+  statuses: {
+    deviceId: string;
+    /** When the boiler was last read live. Both are null while only backlog has arrived. */
+    lastSeenAt: number | null;
+    snapshot: Json<StatusSnapshot> | null;
+    memory: string;
+  };
+}
