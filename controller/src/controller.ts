@@ -1,0 +1,194 @@
+import { randomBytes } from 'node:crypto';
+import { join } from 'node:path';
+import { SECOND_MS, type Cancel } from '@boiler/shared/clock';
+import {
+  LINK_PROTOCOL,
+  type BoilerDescription,
+  type CloudFrame,
+  type Hello,
+  type Report,
+} from '@boiler/shared/contract/link';
+import { serialOf } from '@boiler/shared/rules/serial';
+import { Boiler } from './boiler/boiler.service.ts';
+import { Commands } from './commands/commands.service.ts';
+import { messageOf, type ControllerContext } from './context.ts';
+import type { ControllerOptions } from './controller.types.ts';
+import { Link } from './link/link.client.ts';
+import { adoptPairing, resetOwnership } from './pairing/ownership.ts';
+import { PairingWindows } from './pairing/windows.ts';
+import { Backlog } from './reports/backlog.ts';
+import { Outbox } from './reports/outbox.ts';
+import { Routine } from './routine.ts';
+import { openSaved } from './saved/saved.store.ts';
+import { TrustedTime } from './time/trustedTime.ts';
+import { setupRoutes, type SetupRoutes } from './wifi/setup.routes.ts';
+
+const ASK_SYSTEM_CLOCK_EVERY_MS = 30 * SECOND_MS;
+
+/** What runs beside the boiler: it wires the parts together, and speaks for them on the link. */
+export class Controller {
+  readonly serial: string;
+  /** Empty without a radio. */
+  readonly setupRoutes: SetupRoutes;
+
+  private readonly secret: string;
+  private readonly context: ControllerContext;
+  private readonly boiler: Boiler;
+  private readonly link: Link;
+  private readonly outbox: Outbox;
+  private readonly routine: Routine;
+  private readonly commands: Commands;
+  private readonly windows: PairingWindows;
+  private cancelAskingSystem: Cancel | undefined;
+
+  constructor(private readonly options: ControllerOptions) {
+    const { folder, clock, events, driver, radio, standIn } = options;
+    const { secret, saved } = openSaved(folder);
+    const bootId = randomBytes(9).toString('base64url');
+    const context = { bootId, clock, events, saved, time: new TrustedTime(clock) };
+
+    this.secret = secret;
+    this.serial = standIn?.serial ?? serialOf(secret);
+    this.context = context;
+    this.boiler = new Boiler(context, driver, options.dailyWriteLimit);
+    this.link = new Link(context, options, {
+      hello: () => this.hello(),
+      isBoilerUnreachable: () => this.boiler.isUnreachable,
+      receive: (frame) => this.receive(frame),
+    });
+    this.outbox = new Outbox(context, this.link, new Backlog(join(folder, 'backlog')));
+    this.routine = new Routine(context, this.boiler, this.outbox, {
+      pollEveryMs: driver.pollEveryMs,
+      adjustState: standIn?.adjustState,
+    });
+    this.commands = new Commands(context, this.link, this.routine, standIn?.verdict);
+    this.windows = new PairingWindows(context, standIn?.code);
+    this.setupRoutes = radio ? setupRoutes(this.windows, radio) : {};
+  }
+
+  get isLinked(): boolean {
+    return this.link.isUp;
+  }
+
+  get isPaired(): boolean {
+    return this.context.saved.value.pairing !== null;
+  }
+
+  /**
+   * Fails if the boiler cannot be read while it is being set up. Once paired it starts regardless,
+   * since after a power cut the boiler may come back later than the controller does.
+   */
+  async start(): Promise<void> {
+    const { driver, clock, reset, standIn } = this.options;
+    if (reset) resetOwnership(this.context);
+    if (!this.isPaired) await this.boiler.read();
+    await this.askSystemClock();
+
+    this.relayEvents();
+    if (!this.isPaired || standIn) this.windows.open();
+    driver.onChange?.(() => void this.routine.poll());
+    this.cancelAskingSystem = clock.every(ASK_SYSTEM_CLOCK_EVERY_MS, () =>
+      this.inBackground(this.askSystemClock()),
+    );
+    this.routine.retune();
+    this.link.start();
+  }
+
+  async stop(): Promise<void> {
+    this.cancelAskingSystem?.();
+    await this.routine.stop();
+    this.windows.stop();
+    this.link.stop();
+    this.options.driver.close();
+  }
+
+  /** Reports now, and resolves once the server has stored all that can reach it. */
+  async flush(): Promise<void> {
+    await this.routine.report();
+    await this.outbox.settled();
+  }
+
+  /** Sends reports that were made elsewhere, as if they had waited out an outage. */
+  backfill(reports: Iterable<Report>): void {
+    this.outbox.addPast(reports);
+  }
+
+  private relayEvents(): void {
+    const { events } = this.context;
+    events.on('boilerLost', () => this.link.sendHeartbeat());
+    events.on('boilerFound', () => this.link.sendHeartbeat());
+    events.on('boilerDescribed', () =>
+      this.link.send({ type: 'boiler:described', payload: this.description() }),
+    );
+    events.on('windowOpened', (payload) => {
+      if (!this.isPaired) this.link.send({ type: 'pairing:opened', payload });
+    });
+    for (const change of ['paired', 'unpaired'] as const) {
+      events.on(change, () => {
+        this.windows.close();
+        this.routine.retune();
+      });
+    }
+  }
+
+  private receive(frame: CloudFrame): void {
+    const { context, commands, windows } = this;
+    switch (frame.type) {
+      case 'link:welcome':
+        context.saved.update({ resetPending: false });
+        adoptPairing(context, frame.payload.pairing);
+        context.events.emit('linked');
+        return this.inBackground(this.routine.report().then(() => commands.repeatAnswers()));
+      case 'pairing:completed':
+        return adoptPairing(context, frame.payload);
+      case 'pairing:ended':
+        return adoptPairing(context, null);
+      case 'pairing:closed':
+        if (windows.current?.id === frame.payload.windowId) windows.close();
+        return;
+      case 'report:stored':
+        return this.outbox.stored(frame.payload);
+      case 'command:run':
+        return this.inBackground(commands.receive(frame.payload.command, frame.payload.deadline));
+      case 'command:noted':
+        return commands.noted(frame.payload.id);
+      case 'link:heartbeat':
+        return;
+    }
+  }
+
+  private hello(): Hello {
+    const { bootId, time, saved } = this.context;
+    const { pairing, program, resetPending } = saved.value;
+    return {
+      protocol: LINK_PROTOCOL,
+      serial: this.serial,
+      secret: this.secret,
+      bootId,
+      uptimeMs: time.uptimeMs(),
+      boilerUnreachable: this.boiler.isUnreachable,
+      boiler: this.description(),
+      held: pairing && { ...pairing, schedules: program.schedules },
+      window: pairing ? null : this.windows.current,
+      reset: resetPending,
+    };
+  }
+
+  private description(): BoilerDescription {
+    const { boiler } = this.context.saved.value;
+    if (!boiler) throw new Error('The boiler has never been read.');
+    const { capabilities } = boiler.description;
+    if (this.options.radio) return boiler.description;
+    const unsupported = { ...capabilities.unsupported, wifiSetup: 'hostNetwork' } as const;
+    return { ...boiler.description, capabilities: { ...capabilities, unsupported } };
+  }
+
+  private async askSystemClock(): Promise<void> {
+    const { time } = this.context;
+    if (!time.isConfirmed && (await this.options.isSystemClockSet())) time.confirmBySystem();
+  }
+
+  private inBackground(task: Promise<void>): void {
+    task.catch((error) => this.context.events.emit('trouble', messageOf(error)));
+  }
+}
