@@ -115,7 +115,7 @@ export class Routine {
   }
 
   private publish(read: BoilerState): void {
-    const state = operatingStateOf(this.context, this.heating, this.metered(read));
+    const state = operatingStateOf(this.metered(read), this.heating.intentFor(read));
     const shown = this.options.adjustState?.(state) ?? state;
     this.reporter.observe(shown, read.alarms, this.isReportDue);
     this.isReportDue = false;

@@ -57,7 +57,7 @@ export class Boiler {
 
   private isStranger({ fingerprint }: BoilerState): boolean {
     const known = this.context.saved.value.boiler?.fingerprint ?? null;
-    return known !== null && known !== fingerprint;
+    return known !== null && fingerprint !== null && known !== fingerprint;
   }
 
   private refuseStranger(state: BoilerState): void {
@@ -70,7 +70,8 @@ export class Boiler {
 
   private remember(state: BoilerState): void {
     const { saved, events } = this.context;
-    const { description, fingerprint } = state;
+    const { description } = state;
+    const fingerprint = state.fingerprint ?? saved.value.boiler?.fingerprint ?? null;
     const isNews = !isDeepStrictEqual(description, saved.value.boiler?.description);
     // One boiler's base setpoints are not for another.
     const holds = this.isStranger(state) ? { ch: null, dhw: null } : saved.value.holds;

@@ -37,6 +37,8 @@ export class Commands {
       const error = verdict === 'reject' ? 'refused' : await this.outcomeOf(command, deadline);
       this.remember({ id, error });
       this.send({ id, error });
+      // After the answer, or a server that still has the cloud link as off would drop the report.
+      if (command.type === 'settings') this.routine.retune();
     } finally {
       this.running.delete(id);
     }
@@ -78,7 +80,6 @@ export class Commands {
     if (command.type === 'settings') {
       const settings = { ...pairing.settings, ...command.payload };
       saved.update({ pairing: { ...pairing, settings } });
-      this.routine.retune();
     } else {
       if (!pairing.settings.cloudEnabled) throw new Refusal('refused');
       await this.routine.perform(command, isInTime);

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@boiler/shared/clock';
 import { CIRCUITS, type Circuit } from '@boiler/shared/contract/common';
+import { overrideInForce } from '@boiler/shared/schedule/target';
 import type { Boiler, IsInTime } from '../boiler/boiler.service.ts';
 import { reasonFor } from '../commands/refusal.ts';
 import { messageOf, timeZoneOf, type ControllerContext } from '../context.ts';
@@ -7,6 +8,7 @@ import type { BoilerState } from '../drivers/driver.types.ts';
 import type { Hold, Program } from '../saved/state.types.ts';
 import { baseGoal, goalOf, isBase, periodOf, type Goal } from './goal.ts';
 import { nextStep, RETRIES, type Step } from './hold.ts';
+import type { Intent } from './operatingState.ts';
 
 /** After a start, the boiler is left as it is for this long while the time gets confirmed. */
 export const CLOCK_GRACE_MS = 2 * MINUTE_MS;
@@ -27,22 +29,15 @@ export class Heating {
     return CIRCUITS.some((circuit) => this.holdOf(circuit) !== null);
   }
 
-  baseOf(state: BoilerState, circuit: Circuit): number | null {
-    return this.holdOf(circuit)?.baseC ?? state.circuits[circuit].settingC;
-  }
-
-  /** Null for a circuit that has no setting. */
-  goalFor(
-    state: BoilerState,
-    circuit: Circuit,
-    program = this.context.saved.value.program,
-    baseC = this.baseOf(state, circuit),
-  ): Goal | null {
-    const { time } = this.context;
-    if (baseC === null) return null;
-    if (this.stopping || !time.isConfirmed) return baseGoal(baseC);
-    const timeZone = timeZoneOf(this.context);
-    return goalOf(program, state, { circuit, baseC, timeZone }, time.now());
+  intentFor(state: BoilerState): Intent {
+    const { saved, time } = this.context;
+    const { controlMode, overrides } = saved.value.program;
+    const on = (circuit: Circuit) => ({
+      baseC: this.baseOf(state, circuit),
+      goal: this.goalFor(state, circuit),
+      override: time.isConfirmed ? overrideInForce(overrides[circuit], time.now()) : null,
+    });
+    return { controlMode, ch: on('ch'), dhw: on('dhw') };
   }
 
   /** Writes what a boundary has made due. A failed write is told, and stops nothing else. */
@@ -98,6 +93,24 @@ export class Heating {
     const hold = this.holdOf(circuit);
     if (hold) this.saveHold(circuit, { ...hold, baseC: setC });
     return state;
+  }
+
+  private baseOf(state: BoilerState, circuit: Circuit): number | null {
+    return this.holdOf(circuit)?.baseC ?? state.circuits[circuit].settingC;
+  }
+
+  /** Null for a circuit that has no setting. */
+  private goalFor(
+    state: BoilerState,
+    circuit: Circuit,
+    program = this.context.saved.value.program,
+    baseC = this.baseOf(state, circuit),
+  ): Goal | null {
+    const { time } = this.context;
+    if (baseC === null) return null;
+    if (this.stopping || !time.isConfirmed) return baseGoal(baseC);
+    const timeZone = timeZoneOf(this.context);
+    return goalOf(program, state, { circuit, baseC, timeZone }, time.now());
   }
 
   /** A command that changes the goal is a boundary; one that does not leaves the circuit alone. */

@@ -15,6 +15,9 @@ import { WebSocket } from 'ws';
 import { messageOf, type ControllerContext } from '../context.ts';
 import type { Radio } from '../wifi/radio.types.ts';
 
+/** A stalled connection must not hold up a stop. */
+const GOODBYE_MS = 2000;
+
 const CLOSE_REASONS: Record<number, string> = {
   [LINK_CLOSE.badFrame]: 'The server could not read what the controller sent.',
   [LINK_CLOSE.unauthorized]: 'The server knows this serial with another secret.',
@@ -66,6 +69,7 @@ export class Link {
     this.leaveRadio?.();
     const socket = this.release('The controller is stopping.');
     socket?.close();
+    setTimeout(() => socket?.terminate(), GOODBYE_MS).unref();
   }
 
   /** A frame that cannot leave now is dropped: whoever sent it repeats it on the next link. */
@@ -89,10 +93,7 @@ export class Link {
   }
 
   private connect(): void {
-    const socket = new WebSocket(linkUrl(this.route.serverUrl), {
-      maxPayload: MAX_MESSAGE_BYTES,
-      closeTimeout: 2000,
-    });
+    const socket = new WebSocket(linkUrl(this.route.serverUrl), { maxPayload: MAX_MESSAGE_BYTES });
     this.socket = socket;
     this.heardAt = this.context.time.uptimeMs();
     this.cancelTimer?.();
