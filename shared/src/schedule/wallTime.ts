@@ -19,6 +19,11 @@ export interface Span {
   end: number;
 }
 
+export function overlaps(first: Span, second: Span): boolean {
+  'worklet';
+  return Math.max(first.start, second.start) < Math.min(first.end, second.end);
+}
+
 export const toMinutes = (wallTime: string) =>
   Number(wallTime.slice(0, 2)) * 60 + Number(wallTime.slice(3));
 
