@@ -1,0 +1,71 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import type { z } from 'zod';
+import { readJson } from '../utils/json';
+import { openDatabase } from './database.service';
+
+/** Raise it when an entry's meaning changes. A change of shape is caught when the entry is read. */
+const VERSION = 1;
+
+async function open() {
+  const db = await openDatabase('cache.db');
+  if (!db) return null;
+  // Without it, deleted rows would stay readable in the file after a sign-out.
+  await db.execAsync('PRAGMA secure_delete = ON');
+  const found = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+  if (found?.user_version !== VERSION) {
+    await db.execAsync(`
+      DROP TABLE IF EXISTS entries;
+      CREATE TABLE entries (key TEXT PRIMARY KEY, device_id TEXT, json TEXT NOT NULL);
+      PRAGMA user_version = ${VERSION};
+    `);
+  }
+  return db;
+}
+
+function goWithout(error: unknown) {
+  console.warn('The offline cache failed. The app carries on without it.', error);
+  return null;
+}
+
+let database: Promise<SQLiteDatabase | null> | undefined;
+let queue: Promise<unknown> = Promise.resolve();
+
+/** One task at a time, so that a write begun before a wipe cannot land after it. */
+function inTurn<Result>(task: (db: SQLiteDatabase) => Promise<Result>): Promise<Result | null> {
+  const result = queue
+    .then(() => (database ??= open().catch(goWithout)))
+    .then((db) => db && task(db))
+    .catch(goWithout);
+  queue = result;
+  return result;
+}
+
+/** What the app shows before the server answers, or when it cannot. No call here ever rejects. */
+export const cache = {
+  async read<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | undefined> {
+    const row = await inTurn((db) =>
+      db.getFirstAsync<{ json: string }>('SELECT json FROM entries WHERE key = ?', key),
+    );
+    return readJson(row?.json, schema);
+  },
+
+  /** An entry written with a `deviceId` goes when that device does. */
+  async write(key: string, data: unknown, deviceId: string | null = null): Promise<void> {
+    const json = JSON.stringify(data);
+    await inTurn((db) => db.runAsync('REPLACE INTO entries VALUES (?, ?, ?)', key, deviceId, json));
+  },
+
+  async keepOnlyDevices(deviceIds: string[]): Promise<void> {
+    await inTurn((db) =>
+      db.runAsync(
+        `DELETE FROM entries
+         WHERE device_id IS NOT NULL AND device_id NOT IN (SELECT value FROM json_each(?))`,
+        JSON.stringify(deviceIds),
+      ),
+    );
+  },
+
+  async wipe(): Promise<void> {
+    await inTurn((db) => db.runAsync('DELETE FROM entries'));
+  },
+};
