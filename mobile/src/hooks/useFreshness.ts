@@ -30,7 +30,9 @@ function lastReadingAt(deviceId: string): number | null {
 function ownOutage() {
   const { phoneOnline, serverAnswers } = useConnectionStore.getState();
   if (!phoneOnline) return 'phoneOffline';
-  return serverAnswers ? null : 'serverUnreachable';
+  const { failure } = deviceStore.entry();
+  const cannotList = failure !== undefined && !failure.unanswered;
+  return serverAnswers && !cannotList ? null : 'serverUnreachable';
 }
 
 function stateOf(deviceId: string): Freshness['state'] {
@@ -42,9 +44,7 @@ function stateOf(deviceId: string): Freshness['state'] {
   const presence = presenceOf(device, lastReadingAt(deviceId), now);
   if (presence === 'online') return 'live';
   // An old cache is no evidence against the controller.
-  const { confirmed, failure } = deviceStore.entry();
-  if (confirmed) return presence;
-  return failure && !failure.unanswered ? 'serverUnreachable' : 'connecting';
+  return deviceStore.entry().confirmed ? presence : 'connecting';
 }
 
 /** Redraws when the answer changes, and not with each tick or report. */

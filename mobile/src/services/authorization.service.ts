@@ -1,5 +1,5 @@
 import { OAUTH } from '@boiler/shared/contract/user';
-import { AuthRequest, Prompt } from 'expo-auth-session';
+import { AuthRequest } from 'expo-auth-session';
 import { ownFailure } from '../utils/failure';
 import { serverAddress } from './address.service';
 import { exchange } from './http.service';
@@ -15,8 +15,6 @@ export async function prepareAuthorization(redirectUri: string) {
     clientId: OAUTH.clientId,
     scopes: [...OAUTH.scopes],
     redirectUri,
-    // The browser's cookie outlives a sign-out, and must not sign the next person in unasked.
-    prompt: Prompt.Login,
   });
   const discovery = { authorizationEndpoint: `${address}${OAUTH.authorizePath}` };
   const url = await request.makeAuthUrlAsync(discovery);

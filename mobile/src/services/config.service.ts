@@ -1,7 +1,10 @@
 import Constants from 'expo-constants';
 import { z } from 'zod';
 
-const extraSchema = z.object({ serverUrl: z.string().optional(), sentryDsn: z.string().optional() });
+const extraSchema = z.object({
+  serverUrl: z.string().optional(),
+  sentryDsn: z.string().optional(),
+});
 
 /** What app.config.ts fixed when the app was built. */
 export const buildConfig = {

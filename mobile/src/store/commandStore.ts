@@ -3,9 +3,9 @@ import { commandSlot } from '@boiler/shared/rules/commands';
 import { v4 as uuid } from 'uuid';
 import { create } from 'zustand';
 import { postCommand, seeThrough } from '../services/command.service';
-import { haptics } from '../services/haptics.service';
 import { outcomeText, type CommandOutcome } from '../utils/commandOutcome';
 import { asFailure, ownFailure } from '../utils/failure';
+import { haptics } from '../utils/haptics';
 import { pause } from '../utils/signal';
 import { accountStore } from './accountStore';
 import { poll, useConnectionStore } from './connectionStore';
@@ -28,7 +28,7 @@ interface Options {
   waitMs?: number;
 }
 
-type Payload<Type extends CommandType> = Extract<CommandAction, { type: Type }>['payload'];
+type Payloads = { [Action in CommandAction as Action['type']]: Action['payload'] };
 
 const SUPERSEDED: CommandOutcome = { state: 'rejected', error: 'superseded' };
 
@@ -37,12 +37,9 @@ const useRequests = create<Record<string, Request | undefined>>(() => ({}));
 
 function announce(action: CommandAction, outcome: CommandOutcome) {
   if (outcome.state === 'rejected' && outcome.error === 'superseded') return;
-  const accepted = outcome.state === 'accepted';
-  showToast(
-    outcomeText(action, outcome, accountStore.get()?.tempUnit ?? 'C'),
-    accepted ? 'good' : 'danger',
-  );
-  haptics[accepted ? 'success' : 'error']();
+  const tone = outcome.state === 'accepted' ? 'success' : 'error';
+  showToast({ tone, message: outcomeText(action, outcome, accountStore.get()?.tempUnit ?? 'C') });
+  haptics[tone]();
 }
 
 async function carryOut(
@@ -99,7 +96,7 @@ export function useRequested<Type extends CommandType>(
   deviceId: string,
   type: Type,
   target?: string,
-): { payload?: Payload<Type>; pending: boolean } {
+): { payload?: Payloads[Type]; pending: boolean } {
   const request = useRequests((slots) => slots[`${deviceId}/${type}${target ? `:${target}` : ''}`]);
   const acceptedAt = request?.acceptedAt;
   const reported = statusStore.useSelected(
@@ -107,7 +104,7 @@ export function useRequested<Type extends CommandType>(
     (status) => acceptedAt !== undefined && !!status && Date.parse(status.at) >= acceptedAt,
   );
   if (!request || reported) return { pending: false };
-  return { payload: request.action.payload as Payload<Type>, pending: acceptedAt === undefined };
+  return { payload: request.action.payload as Payloads[Type], pending: acceptedAt === undefined };
 }
 
 forgetting.on((isGone) => {

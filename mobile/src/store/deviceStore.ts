@@ -1,9 +1,4 @@
-import {
-  
-  deviceSchema,
-  type Device,
-  type DeviceChanges,
-} from '@boiler/shared/contract/device';
+import { deviceSchema, type Device, type DeviceChanges } from '@boiler/shared/contract/device';
 import { api } from '../services/api.service';
 import { cache } from '../services/cache.service';
 import { live } from '../services/live.service';

@@ -3,7 +3,15 @@ import type { WifiSetupErrorCode } from '@boiler/shared/contract/wifiSetup';
 import { t } from 'i18next';
 
 /** Failures that the app finds by itself, and so has to put into words. */
-type OwnFailureKind = 'offline' | 'unreachable' | 'timeout' | 'unreadable' | 'notSent' | 'signIn' | 'insecure' | 'hotspot';
+type OwnFailureKind =
+  | 'offline'
+  | 'unreachable'
+  | 'timeout'
+  | 'unreadable'
+  | 'notSent'
+  | 'signIn'
+  | 'insecure'
+  | 'hotspot';
 export type FailureKind = OwnFailureKind | ErrorCode | WifiSetupErrorCode;
 
 /** Something that can go wrong in ordinary use. Its `message` is fit to show. */

@@ -1,0 +1,92 @@
+import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { alarmStore } from '../store/alarmStore';
+import { colors, radius, size, space } from '../theme';
+import type { TabName } from '../types/navigation.types';
+import { CountBadge } from './ui/CountBadge';
+import { Row } from './ui/Row';
+import { Text } from './ui/Text';
+import { Touchable } from './ui/Touchable';
+
+/** How much of the tab before the chosen one stays in view, to show that the bar scrolls. */
+const PEEK = 2 * size.target;
+
+interface Props extends Pick<MaterialTopTabBarProps, 'state' | 'navigation'> {
+  deviceId: string;
+}
+
+/** The five tabs share the width of a small phone, and scroll once large text needs more. */
+export function DeviceTabBar({ deviceId, state, navigation }: Props) {
+  const { t } = useTranslation();
+  const alarmCount = alarmStore.useSelected([deviceId], (alarms) => alarms?.length ?? 0);
+  const scroller = useRef<ScrollView>(null);
+  const [starts, setStarts] = useState<Record<number, number>>({});
+
+  const chosenStart = starts[state.index] ?? 0;
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: Math.max(0, chosenStart - PEEK), animated: false });
+  }, [chosenStart]);
+
+  return (
+    <View style={styles.bar}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      >
+        <Row role="tablist" gap={0} style={styles.tabs}>
+          {state.routes.map(({ key, name }, index) => {
+            const chosen = index === state.index;
+            const count = name === 'Alarms' ? alarmCount : 0;
+            const label = t(`devices.tabs.${name as TabName}`);
+            return (
+              <Touchable
+                key={key}
+                role="tab"
+                aria-label={count > 0 ? t('devices.alarmsTab', { count }) : label}
+                aria-selected={chosen}
+                onPress={() => navigation.navigate(name)}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setStarts((known) => ({ ...known, [index]: layout.x }))
+                }
+                style={styles.tab}
+              >
+                <Row gap={space.xs} style={styles.label}>
+                  <Text
+                    variant="hint"
+                    weight="medium"
+                    color={chosen ? colors.text : colors.secondary}
+                  >
+                    {label}
+                  </Text>
+                  {count > 0 && <CountBadge count={count} />}
+                  {chosen && <View style={styles.underline} />}
+                </Row>
+              </Touchable>
+            );
+          })}
+        </Row>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  content: { flexGrow: 1 },
+  tabs: { flexGrow: 1, paddingHorizontal: space.xs },
+  tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.sm },
+  label: { minHeight: size.target },
+  underline: {
+    position: 'absolute',
+    left: -space.xs,
+    right: -space.xs,
+    bottom: 0,
+    height: 3,
+    borderRadius: radius.block,
+    backgroundColor: colors.blue,
+  },
+});

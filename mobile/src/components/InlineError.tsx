@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useBusy } from '../hooks/useBusy';
+import type { Failure } from '../utils/failure';
+import { Banner } from './ui/Banner';
+
+interface Props {
+  /** Nothing is drawn without one. */
+  failure: Failure | undefined;
+  onRetry: () => Promise<unknown>;
+}
+
+export function InlineError({ failure, onRetry }: Props) {
+  const { t } = useTranslation();
+  const retry = useBusy(onRetry);
+  if (!failure) return null;
+  return (
+    <Banner
+      tone="error"
+      icon="alert-circle"
+      title={failure.message}
+      action={{ label: t('common.retry'), ...retry }}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { DeviceTabBar } from '../components/DeviceTabBar';
+import { LivePill } from '../components/LivePill';
+import { MissingDevice } from '../components/MissingDevice';
+import { IconButton } from '../components/ui/IconButton';
+import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { ControlScreen } from '../screens/ControlScreen';
+import { deviceStore } from '../store/deviceStore';
+import type { ScreenProps, TabName, TabProps, TabRoutes } from '../types/navigation.types';
+import { TabScene } from './TabScene';
+
+const Tabs = createMaterialTopTabNavigator<TabRoutes>();
+
+const TABS: [TabName, ComponentType<TabProps>][] = [['Control', ControlScreen]];
+
+export function DeviceTabs({ route, navigation }: ScreenProps<'Device'>) {
+  const { deviceId } = route.params;
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const name = deviceStore.useSelected([], (all) => all?.find(({ id }) => id === deviceId)?.name);
+  if (name === undefined) return <MissingDevice />;
+
+  return (
+    <>
+      <ScreenHeader title={name}>
+        <LivePill deviceId={deviceId} />
+        <IconButton
+          icon="settings"
+          label={t('devices.settings')}
+          onPress={() => navigation.navigate('DeviceSettings', { deviceId })}
+        />
+      </ScreenHeader>
+      <Tabs.Navigator
+        key={deviceId}
+        // Back leaves the boiler, however many of its tabs were looked at.
+        backBehavior="none"
+        initialLayout={{ width }}
+        screenOptions={{ lazy: true }}
+        tabBar={(bar) => <DeviceTabBar deviceId={deviceId} {...bar} />}
+      >
+        {TABS.map(([tab, Screen]) => (
+          <Tabs.Screen key={tab} name={tab}>
+            {() => (
+              <TabScene>
+                <Screen deviceId={deviceId} />
+              </TabScene>
+            )}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+// Stand-ins for what only a phone has. Everything above them is the app's real code.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-sqlite', () => require('./fakeSqlite'));
+jest.mock('expo-secure-store', () => require('./fakePhone').secureStore);
+jest.mock('@react-native-community/netinfo', () => require('./fakePhone').netInfo);
+jest.mock('../hooks/useBundledFonts', () => ({ useBundledFonts: () => true }));
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));

@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+// Params hold only ids. A screen reads everything else from the stores, so it is never out of date.
+
+export type TabName = 'Status' | 'Control' | 'Alarms' | 'Schedules' | 'Pellets';
+export type TabRoutes = Record<TabName, undefined>;
+
+export interface TabProps {
+  deviceId: string;
+}
+
+export type RootRoutes = {
+  DeviceList: undefined;
+  Pairing: undefined;
+  WifiSetup: { deviceId: string };
+  Device: NavigatorScreenParams<TabRoutes> & { deviceId: string };
+  DeviceSettings: { deviceId: string };
+  CloudSettings: { deviceId: string };
+  AppSettings: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how `useNavigation` learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootRoutes {}
+  }
+}
