@@ -1,6 +1,6 @@
-import { TZDate } from '@date-fns/tz';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../clock.ts';
+import { DAY_MS, HOUR_MS } from '../clock.ts';
 import type { Range } from '../contract/limits.ts';
+import { instantOf, wallClockAt } from '../schedule/wallClock.ts';
 import type { Period } from './timeline.ts';
 
 export const CHART_SPANS_MS = {
@@ -33,29 +33,27 @@ export function valueAxis(values: number[]): ValueAxis {
   return { min: tick(0), max: tick(stepsOf(step)), ticks };
 }
 
-const QUARTER_MS = 15 * MINUTE_MS;
-const MONDAY = 1;
+const QUARTER_HOUR_MS = HOUR_MS / 4;
 
-/** The wall-clock time that lies `count` steps after the start of a date's day or week. */
-type Stride = (date: TZDate, count: number) => number;
-
-const dayAndHour = (date: TZDate, day: number, hour: number) =>
-  new TZDate(date.getFullYear(), date.getMonth(), day, hour, date.timeZone).getTime();
+/** The tick that comes `count` steps after the last round time before `from`. */
+type Stride = (from: number, count: number, timeZone: string) => number;
 
 const STRIDES: Record<ChartSpan, Stride> = {
   // Every zone is a whole number of quarter hours from UTC.
-  hour: (date, count) => (Math.floor(date.getTime() / QUARTER_MS) + count) * QUARTER_MS,
-  day: (date, count) => dayAndHour(date, date.getDate(), 6 * count),
-  week: (date, count) => dayAndHour(date, date.getDate() + count, 0),
-  month: (date, count) => dayAndHour(date, date.getDate() - date.getDay() + MONDAY + 7 * count, 0),
+  hour: (from, count) => (Math.floor(from / QUARTER_HOUR_MS) + count) * QUARTER_HOUR_MS,
+  day: (from, count, zone) => instantOf(wallClockAt(from, zone).date, count * 6 * 60, zone),
+  week: (from, count, zone) => instantOf(wallClockAt(from, zone).date + count, 0, zone),
+  month(from, count, zone) {
+    const { date, day } = wallClockAt(from, zone);
+    return instantOf(date - day + 7 * count, 0, zone);
+  },
 };
 
 /** Quarter hours, quarter days, midnights or Mondays, by the boiler's clock. */
 export function timeTicks(span: ChartSpan, { from, to }: Period, timeZone: string): number[] {
-  const start = new TZDate(from, timeZone);
   const ticks: number[] = [];
   for (let count = 0; ; count++) {
-    const tick = STRIDES[span](start, count);
+    const tick = STRIDES[span](from, count, timeZone);
     if (tick > to) return ticks;
     if (tick >= from) ticks.push(tick);
   }

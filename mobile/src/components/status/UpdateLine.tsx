@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { useBoilerCalendar } from '../../hooks/useBoilerCalendar';
+import { statusStore } from '../../store/statusStore';
+import { Button } from '../ui/Button';
+import { Note } from '../ui/Note';
+import { Row } from '../ui/Row';
+
+interface Props {
+  deviceId: string;
+  refreshing: boolean;
+  onRefresh: () => void;
+}
+
+/** For whoever cannot pull to refresh: a browser, a keyboard or a screen reader. */
+export function UpdateLine({ deviceId, refreshing, onRefresh }: Props) {
+  const { t } = useTranslation();
+  const { momentOf } = useBoilerCalendar(deviceId);
+  const moment = statusStore.useSelected([deviceId], (snapshot) => snapshot && momentOf(snapshot.at));
+  return (
+    <Row spread>
+      {moment && <Note text={t('status.lastUpdate', { moment })} />}
+      <Button kind="quiet" icon="refresh-cw" label={t('status.refresh')} busy={refreshing} onPress={onRefresh} />
+    </Row>
+  );
+}
