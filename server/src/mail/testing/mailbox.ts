@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { onTestFinished } from 'vitest';
+
+const { SMTPServer } = createRequire(import.meta.url)('smtp-server');
+
+export interface ReceivedMail {
+  to: string[];
+  headers: string;
+  text: string;
+}
+
+function decodeQuotedPrintable(body: string) {
+  const bytes = body
+    .replaceAll('=\r\n', '')
+    .replace(/=([0-9A-F]{2})/g, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
+  return Buffer.from(bytes, 'latin1').toString();
+}
+
+/** A real SMTP server on loopback that keeps what it is given until the test ends. */
+export async function openMailbox() {
+  const mailbox = { url: '', refusing: false, refusals: 0, mails: [] as ReceivedMail[] };
+
+  async function receive(stream: any, session: any) {
+    const message = Buffer.concat(await stream.toArray()).toString();
+    if (mailbox.refusing) {
+      mailbox.refusals += 1;
+      throw Object.assign(new Error('Try again later'), { responseCode: 451 });
+    }
+    const [headers = '', ...paragraphs] = message.split('\r\n\r\n');
+    const body = paragraphs.join('\r\n\r\n');
+    mailbox.mails.push({
+      to: session.envelope.rcptTo.map(({ address }: { address: string }) => address),
+      headers,
+      text: headers.includes('quoted-printable') ? decodeQuotedPrintable(body) : body,
+    });
+  }
+
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onData: (stream: unknown, session: unknown, done: (error?: unknown) => void) =>
+      void receive(stream, session).then(() => done(), done),
+  });
+  // A server that a test kills leaves its connection half-way.
+  smtp.on('error', () => {});
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
+
+  mailbox.url = `smtp://127.0.0.1:${smtp.server.address().port}`;
+  return mailbox;
+}
