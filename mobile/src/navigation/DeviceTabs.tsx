@@ -8,13 +8,17 @@ import { MissingDevice } from '../components/MissingDevice';
 import { IconButton } from '../components/ui/IconButton';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { ControlScreen } from '../screens/ControlScreen';
+import { StatusScreen } from '../screens/StatusScreen';
 import { deviceStore } from '../store/deviceStore';
 import type { ScreenProps, TabName, TabProps, TabRoutes } from '../types/navigation.types';
 import { TabScene } from './TabScene';
 
 const Tabs = createMaterialTopTabNavigator<TabRoutes>();
 
-const TABS: [TabName, ComponentType<TabProps>][] = [['Control', ControlScreen]];
+const TABS: [TabName, ComponentType<TabProps>][] = [
+  ['Status', StatusScreen],
+  ['Control', ControlScreen],
+];
 
 export function DeviceTabs({ route, navigation }: ScreenProps<'Device'>) {
   const { deviceId } = route.params;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { InlineError } from '../components/InlineError';
 import { OfflineBanner } from '../components/OfflineBanner';
+import { DeviceCard } from '../components/status/DeviceCard';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { IconButton } from '../components/ui/IconButton';
@@ -55,11 +56,10 @@ export function DeviceListScreen({ navigation }: ScreenProps<'DeviceList'>) {
       {devices?.length === 0 && (
         <EmptyState icon="flame" title={t('devices.empty')} hint={t('devices.emptyHint')} />
       )}
-      {devices?.map(({ id, name }) => (
-        <Button
+      {devices?.map(({ id }) => (
+        <DeviceCard
           key={id}
-          kind="secondary"
-          label={name}
+          deviceId={id}
           onPress={() => navigation.navigate('Device', { deviceId: id, screen: 'Status' })}
         />
       ))}

@@ -29,8 +29,15 @@ function NoReadings({ deviceId }: TabProps) {
   const { t } = useTranslation();
   const { loading, failure } = useStatus(deviceId);
   if (loading) return <Spinner />;
-  if (failure) return <InlineError failure={failure} onRetry={() => statusStore.refresh(deviceId)} />;
-  return <EmptyState icon="thermometer" title={t('status.waiting.title')} hint={t('status.waiting.hint')} />;
+  if (failure)
+    return <InlineError failure={failure} onRetry={() => statusStore.refresh(deviceId)} />;
+  return (
+    <EmptyState
+      icon="thermometer"
+      title={t('status.waiting.title')}
+      hint={t('status.waiting.hint')}
+    />
+  );
 }
 
 function Readings({ scrollTo, ...part }: PartProps & { scrollTo: (y: number) => void }) {
@@ -81,12 +88,20 @@ export function StatusScreen({ deviceId }: TabProps) {
       fullWidth={wide}
       contentContainerStyle={wide && styles.twoColumns}
       refreshControl={
-        <RefreshControl refreshing={refresh.busy} onRefresh={refresh.onPress} tintColor={colors.secondary} />
+        <RefreshControl
+          refreshing={refresh.busy}
+          onRefresh={refresh.onPress}
+          tintColor={colors.secondary}
+        />
       }
     >
       <OfflineBanner deviceId={deviceId} />
       {hasReadings ? (
-        <Readings deviceId={deviceId} stale={stale} scrollTo={(y) => page.current?.scrollTo({ y, animated: !still })} />
+        <Readings
+          deviceId={deviceId}
+          stale={stale}
+          scrollTo={(y) => page.current?.scrollTo({ y, animated: !still })}
+        />
       ) : (
         <NoReadings deviceId={deviceId} />
       )}

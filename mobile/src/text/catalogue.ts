@@ -5,6 +5,7 @@ import { devices } from './devices';
 import { failure } from './failure';
 import { freshness } from './freshness';
 import { signIn } from './signIn';
+import { status } from './status';
 
 /** Every word that the app shows. Keys are checked by the compiler. */
 export const catalogue = {
@@ -15,4 +16,5 @@ export const catalogue = {
   failure,
   freshness,
   signIn,
+  status,
 } as const;

@@ -11,7 +11,12 @@ import { CURVE_TOP, type Plot } from './plot';
 
 /** The drawing does not grow with the text, so its labels can only grow a little. */
 const MAX_SCALE = 1.3;
-const LETTERING = { mono: true, variant: 'caption', color: colors.tertiary, maxScale: MAX_SCALE } as const;
+const LETTERING = {
+  mono: true,
+  variant: 'caption',
+  color: colors.tertiary,
+  maxScale: MAX_SCALE,
+} as const;
 /** Every letter of the monospaced face is this share of its size wide. */
 const LETTER_WIDTH = 0.6;
 
@@ -46,7 +51,13 @@ interface TimeProps {
   endText: string;
 }
 
-export const TimeLabels = memo(function TimeLabels({ plot, span, period, timeZone, endText }: TimeProps) {
+export const TimeLabels = memo(function TimeLabels({
+  plot,
+  span,
+  period,
+  timeZone,
+  endText,
+}: TimeProps) {
   const { letter, line } = useLabelSize();
   const lastFreeX = plot.right - (endText.length + 1) * letter;
   const labels: { text: string; left: number; right: number }[] = [];

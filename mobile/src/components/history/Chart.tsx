@@ -92,14 +92,27 @@ export function Chart({ deviceId, stale, history, span, series, points }: Props)
               <>
                 <Drawing history={history} plot={plot} outages={outages} stale={stale} />
                 <OutageLabels plot={plot} outages={outages} />
-                <TimeLabels plot={plot} span={span} period={period} timeZone={timeZone} endText={stale ? momentOf(period.to) : t('status.chart.now')} />
-                {cursorAt !== null && value !== null && <Cursor {...plot.place({ at: Date.parse(point.at), value })} />}
+                <TimeLabels
+                  plot={plot}
+                  span={span}
+                  period={period}
+                  timeZone={timeZone}
+                  endText={stale ? momentOf(period.to) : t('status.chart.now')}
+                />
+                {cursorAt !== null && value !== null && (
+                  <Cursor {...plot.place({ at: Date.parse(point.at), value })} />
+                )}
               </>
             )}
           </View>
         </GestureDetector>
       </View>
-      <Legend history={history} hasTarget={plot.targets.length > 0} hasOutage={outages.length > 0} stale={stale} />
+      <Legend
+        history={history}
+        hasTarget={plot.targets.length > 0}
+        hasOutage={outages.length > 0}
+        stale={stale}
+      />
     </>
   );
 }

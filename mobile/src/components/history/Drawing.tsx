@@ -5,7 +5,15 @@ import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg'
 import { colors } from '../../theme';
 import { graphicInk } from '../status/ink';
 import { ModeBand } from './ModeBand';
-import { areaPath, BAND_BOTTOM, CURVE_BOTTOM, CURVE_TOP, linePath, stepPath, type Plot } from './plot';
+import {
+  areaPath,
+  BAND_BOTTOM,
+  CURVE_BOTTOM,
+  CURVE_TOP,
+  linePath,
+  stepPath,
+  type Plot,
+} from './plot';
 
 export const TARGET_DASHES = [3, 3];
 export const alarmMarkAt = (x: number) => `M${x - 4.5} 0h9l-4.5 8Z`;
@@ -44,9 +52,18 @@ export const Drawing = memo(function Drawing({ history, plot, outages, stale }: 
         </LinearGradient>
       </Defs>
       <Path d={outages.map(shade).join('')} fill={colors.raised} />
-      <Path d={plot.levels.map(({ y }) => `M0 ${y}H${plot.right}`).join('')} stroke={colors.border} strokeWidth={0.6} />
+      <Path
+        d={plot.levels.map(({ y }) => `M0 ${y}H${plot.right}`).join('')}
+        stroke={colors.border}
+        strokeWidth={0.6}
+      />
       <Path d={areaPath(plot.curves)} fill={`url(#${fade})`} />
-      <Path d={stepPath(plot.targets)} fill="none" stroke={graphicInk(stale, colors.soft)} strokeDasharray={TARGET_DASHES} />
+      <Path
+        d={stepPath(plot.targets)}
+        fill="none"
+        stroke={graphicInk(stale, colors.soft)}
+        strokeDasharray={TARGET_DASHES}
+      />
       <Path
         testID="history-curve"
         d={linePath(plot.curves)}
@@ -56,10 +73,16 @@ export const Drawing = memo(function Drawing({ history, plot, outages, stale }: 
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-      <Path d={alarmXs.map((x) => `M${x} 0V${CURVE_BOTTOM}`).join('')} stroke={alarmInk} strokeWidth={0.6} />
+      <Path
+        d={alarmXs.map((x) => `M${x} 0V${CURVE_BOTTOM}`).join('')}
+        stroke={alarmInk}
+        strokeWidth={0.6}
+      />
       <Path d={alarmXs.map(alarmMarkAt).join('')} fill={alarmInk} />
       <ModeBand history={history} plot={plot} stale={stale} />
-      {end && <Circle cx={end.x} cy={end.y} r={4} fill={ink} stroke={colors.card} strokeWidth={1.5} />}
+      {end && (
+        <Circle cx={end.x} cy={end.y} r={4} fill={ink} stroke={colors.card} strokeWidth={1.5} />
+      )}
     </Svg>
   );
 });

@@ -28,14 +28,18 @@ function Body({ span, series, ...part }: PartProps & { span: ChartSpan; series: 
   const { data: history, failure } = historyStore.useEntry(part.deviceId, span);
   const [first, ...later] = history?.points.filter((each) => valueIn(each, series) !== null) ?? [];
   if (history && first) {
-    return <Chart history={history} points={[first, ...later]} span={span} series={series} {...part} />;
+    return (
+      <Chart history={history} points={[first, ...later]} span={span} series={series} {...part} />
+    );
   }
 
   function whyNoChart() {
     if (history) return <Note text={t('status.chart.empty')} />;
     if (isCutOff) return <Note icon="wifi-off" text={t('status.chart.notSaved')} />;
     if (!failure) return <Spinner />;
-    return <InlineError failure={failure} onRetry={() => void historyStore.refresh(part.deviceId, span)} />;
+    return (
+      <InlineError failure={failure} onRetry={() => historyStore.refresh(part.deviceId, span)} />
+    );
   }
   return <View style={styles.blank}>{whyNoChart()}</View>;
 }

@@ -41,17 +41,39 @@ export const Legend = memo(function Legend({ history, hasTarget, hasOutage, stal
   return (
     <Row aria-hidden gap={space.lg} style={styles.legend}>
       {hasTarget && (
-        <Key name={t('status.chart.target')} d="M0 9h10" stroke={graphicInk(stale, colors.soft)} strokeDasharray={TARGET_DASHES} />
+        <Key
+          name={t('status.chart.target')}
+          d="M0 9h10"
+          stroke={graphicInk(stale, colors.soft)}
+          strokeDasharray={TARGET_DASHES}
+        />
       )}
       {modesIn(history)
         .reverse()
         .map((mode) => (
-          <Key key={mode} name={t(`common.mode.${mode}`)} d={blockOf(BAND_HEIGHTS[mode])} fill={graphicInk(stale, MODE_LOOK[mode].color)} />
+          <Key
+            key={mode}
+            name={t(`common.mode.${mode}`)}
+            d={blockOf(BAND_HEIGHTS[mode])}
+            fill={graphicInk(stale, MODE_LOOK[mode].color)}
+          />
         ))}
       {history.alarms.length > 0 && (
-        <Key name={t('status.chart.alarmMark')} d={alarmMarkAt(5)} transform="translate(0 5)" fill={graphicInk(stale, colors.red)} />
+        <Key
+          name={t('status.chart.alarmMark')}
+          d={alarmMarkAt(5)}
+          transform="translate(0 5)"
+          fill={graphicInk(stale, colors.red)}
+        />
       )}
-      {hasOutage && <Key name={t('status.chart.noData')} d={blockOf(10)} fill={colors.raised} stroke={colors.outline} />}
+      {hasOutage && (
+        <Key
+          name={t('status.chart.noData')}
+          d={blockOf(10)}
+          fill={colors.raised}
+          stroke={colors.outline}
+        />
+      )}
     </Row>
   );
 });

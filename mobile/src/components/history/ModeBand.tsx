@@ -25,7 +25,15 @@ export const modesIn = ({ modes }: History) =>
 /** A minute's ignition stays visible in a week, without crowding out the rest. */
 const LEAST_WIDTH = 0.5;
 
-export function ModeBand({ history, plot, stale }: { history: History; plot: Plot; stale: boolean }) {
+export function ModeBand({
+  history,
+  plot,
+  stale,
+}: {
+  history: History;
+  plot: Plot;
+  stale: boolean;
+}) {
   const blocksOf = (mode: Mode) =>
     history.modes
       .filter((each) => each.mode === mode)

@@ -28,7 +28,11 @@ export function SeriesPicker({ deviceId, series, onChoose }: Props) {
 
   return (
     <>
-      <Touchable aria-label={t('status.chart.chosen', { name })} onPress={() => setChoosing(true)} style={styles.title}>
+      <Touchable
+        aria-label={t('status.chart.chosen', { name })}
+        onPress={() => setChoosing(true)}
+        style={styles.title}
+      >
         <Text weight="bold">{name}</Text>
         <Icon name="chevron-down" size={16} color={colors.blue} />
       </Touchable>
@@ -38,7 +42,7 @@ export function SeriesPicker({ deviceId, series, onChoose }: Props) {
             {measured.map((each) => (
               <ChoiceRow
                 key={each}
-                title={t(`status.series.${each}`)}
+                label={t(`status.series.${each}`)}
                 chosen={each === series}
                 onChoose={() => {
                   setChoosing(false);

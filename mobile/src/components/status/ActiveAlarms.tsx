@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTabs } from '../../hooks/useTabs';
 import { alarmStore } from '../../store/alarmStore';
 import { colors, size, space } from '../../theme';
 import { Icon } from '../ui/Icon';
@@ -8,14 +9,15 @@ import { Touchable } from '../ui/Touchable';
 import { AlarmCard } from './AlarmCard';
 import type { PartProps } from './status.types';
 
-/** Takes the top of the Status tab. Clearing is left to the Alarms tab, which `onOpen` leads to. */
-export function ActiveAlarms({ onOpen, ...part }: PartProps & { onOpen: () => void }) {
+/** Takes the top of the Status tab. Clearing is left to the Alarms tab. */
+export function ActiveAlarms(part: PartProps) {
   const { t } = useTranslation();
+  const tabs = useTabs();
   const { data: alarms = [] } = alarmStore.useEntry(part.deviceId);
   const label = t('status.alarm.see', { count: alarms.length });
   return (
     <AlarmCard alarms={alarms} {...part}>
-      <Touchable aria-label={label} onPress={onOpen} style={styles.link}>
+      <Touchable aria-label={label} onPress={() => tabs.open('Alarms')} style={styles.link}>
         <Text variant="hint" weight="bold" color={colors.blue}>
           {label}
         </Text>

@@ -38,14 +38,23 @@ export function AlarmCard({ deviceId, stale, alarms, children }: Props) {
   return (
     <Card edge={graphicInk(stale, colors.red)} wash={stale ? undefined : colors.red}>
       <Row spread>
-        <ModePill mode="alarm" stale={stale} text={t('status.alarm.count', { count: alarms.length })} />
+        <ModePill
+          mode="alarm"
+          stale={stale}
+          text={t('status.alarm.count', { count: alarms.length })}
+        />
         {isAlone && stamp(first)}
       </Row>
       {alarms.map((alarm) => (
         <Fragment key={alarm.id}>
           {alarm !== first && <Divider />}
           <View accessible role="alert" aria-live="polite" style={{ gap: space.xs }}>
-            <Text variant={isAlone ? 'title' : 'lead'} weight="bold" color={textInk(stale)} maxScale={1.6}>
+            <Text
+              variant={isAlone ? 'title' : 'lead'}
+              weight="bold"
+              color={textInk(stale)}
+              maxScale={1.6}
+            >
               {alarm.text}
             </Text>
             {!isAlone && stamp(alarm)}

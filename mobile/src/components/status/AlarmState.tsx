@@ -33,7 +33,12 @@ export function AlarmState({ deviceId, stale, mode }: PartProps & { mode: Mode |
     return (
       <Row gap={space.sm} style={styles.shrinking}>
         <CountBadge count={count} />
-        <Text variant="hint" weight="bold" color={textInk(stale, colors.red)} style={styles.shrinking}>
+        <Text
+          variant="hint"
+          weight="bold"
+          color={textInk(stale, colors.red)}
+          style={styles.shrinking}
+        >
           {text}
         </Text>
       </Row>

@@ -19,8 +19,17 @@ import { useTemperature } from './useTemperature';
 /** The numerals are large already. */
 const NUMERAL_SCALE = 1.3;
 
-function Numerals({ celsius, unit, color }: { celsius: number | null; unit: TempUnit; color: string }) {
-  const [whole, tenths] = celsius === null ? [DASH] : shownReading(celsius, unit).toFixed(1).split('.');
+function Numerals({
+  celsius,
+  unit,
+  color,
+}: {
+  celsius: number | null;
+  unit: TempUnit;
+  color: string;
+}) {
+  const [whole, tenths] =
+    celsius === null ? [DASH] : shownReading(celsius, unit).toFixed(1).split('.');
   const lettering = { mono: true, weight: 'bold', color, maxScale: NUMERAL_SCALE } as const;
   return (
     <Row gap={0} style={styles.numerals}>
@@ -29,7 +38,13 @@ function Numerals({ celsius, unit, color }: { celsius: number | null; unit: Temp
       </Text>
       {tenths !== undefined && (
         <View>
-          <Text variant="title" weight="medium" color={colors.secondary} maxScale={NUMERAL_SCALE} style={styles.unit}>
+          <Text
+            variant="title"
+            weight="medium"
+            color={colors.secondary}
+            maxScale={NUMERAL_SCALE}
+            style={styles.unit}
+          >
             {`°${unit}`}
           </Text>
           <Text variant="value" style={styles.tenths} {...lettering}>

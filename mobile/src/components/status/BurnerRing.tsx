@@ -37,7 +37,11 @@ export function BurnerRing({ deviceId, stale, onChart }: ChartingProps) {
 
   return (
     <Touchable
-      aria-label={spokenFacts(t('status.series.power'), spokenPercent(power), stale && t('status.old'))}
+      aria-label={spokenFacts(
+        t('status.series.power'),
+        spokenPercent(power),
+        stale && t('status.old'),
+      )}
       accessibilityHint={t('status.chartIt')}
       onPress={() => onChart('power')}
       style={[styles.ring, { width: diameter, height: diameter }]}
@@ -58,7 +62,13 @@ export function BurnerRing({ deviceId, stale, onChart }: ChartingProps) {
       <Animated.View style={isBurning && !still && BREATHING}>
         <Icon name="flame" size={16} color={textInk(!isBurning, colors.heat)} />
       </Animated.View>
-      <Text mono variant="title" weight="bold" color={textInk(stale || power === null)} style={styles.value}>
+      <Text
+        mono
+        variant="title"
+        weight="bold"
+        color={textInk(stale || power === null)}
+        style={styles.value}
+      >
         {percentText(power)}
       </Text>
       <Text variant="caption" color={colors.secondary}>

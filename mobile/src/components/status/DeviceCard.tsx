@@ -38,7 +38,12 @@ export function DeviceCard({ deviceId, onPress }: { deviceId: string; onPress: (
   return (
     <Card onPress={onPress} edge={graphicInk(stale, isWell ? colors.good : colors.red)}>
       <Row spread>
-        <Text variant="title" weight="bold" maxScale={1.5} style={largeText ? styles.ownLine : styles.name}>
+        <Text
+          variant="title"
+          weight="bold"
+          maxScale={1.5}
+          style={largeText ? styles.ownLine : styles.name}
+        >
           {device?.name}
         </Text>
         <Row gap={space.sm}>
@@ -63,7 +68,11 @@ export function DeviceCard({ deviceId, onPress }: { deviceId: string; onPress: (
             </Row>
             <ModePill mode={snapshot.mode} stale={stale} />
           </Row>
-          <Gauge reachedC={celsius && Math.floor(celsius)} targetC={snapshot.activeSetC} stale={stale} />
+          <Gauge
+            reachedC={celsius && Math.floor(celsius)}
+            targetC={snapshot.activeSetC}
+            stale={stale}
+          />
         </View>
       ) : (
         <Note text={t(snapshot === null ? 'status.waiting.title' : 'common.loading')} />

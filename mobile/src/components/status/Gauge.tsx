@@ -60,17 +60,22 @@ export const Gauge = memo(function Gauge({ reachedC, targetC, stale }: Props) {
 
   return (
     <View aria-hidden>
-        <Svg width="100%" height={HEIGHTS.target} style={styles.ticks}>
-          {scale.ticksC.map((celsius) =>
-            reachedC !== null && celsius <= reachedC
-              ? tick(celsius, HEIGHTS.reached, graphicInk(stale, waterColor(celsius)))
-              : tick(celsius, HEIGHTS.unreached, colors.border),
-          )}
-          {targetC !== null && tick(targetC, HEIGHTS.target, textInk(stale))}
-        </Svg>
+      <Svg width="100%" height={HEIGHTS.target} style={styles.ticks}>
+        {scale.ticksC.map((celsius) =>
+          reachedC !== null && celsius <= reachedC
+            ? tick(celsius, HEIGHTS.reached, graphicInk(stale, waterColor(celsius)))
+            : tick(celsius, HEIGHTS.unreached, colors.border),
+        )}
+        {targetC !== null && tick(targetC, HEIGHTS.target, textInk(stale))}
+      </Svg>
       <Row gap={0}>
         {end(scale.min, sideTaking(share))}
-        <Text variant="hint" weight="bold" color={textInk(stale || targetC === null)} maxScale={1.8}>
+        <Text
+          variant="hint"
+          weight="bold"
+          color={textInk(stale || targetC === null)}
+          maxScale={1.8}
+        >
           {targetC === null
             ? t('status.noTarget')
             : t('status.target', { value: setpointText(targetC, unit) })}

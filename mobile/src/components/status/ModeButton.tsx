@@ -32,7 +32,9 @@ export function ModeButton({ deviceId, stale, mode, since }: Props) {
   // Nobody knows whether a stale mode still lasts.
   const lastedMs = since === null || stale ? 0 : now - Date.parse(since);
   const lasted = lastedMs >= MINUTE_MS && t('status.lasted', { span: spanText(lastedMs) });
-  const spoken = stale ? t('status.was', { state }) : spokenFacts(t('status.mode.name'), state, lasted);
+  const spoken = stale
+    ? t('status.was', { state })
+    : spokenFacts(t('status.mode.name'), state, lasted);
 
   return (
     <>

@@ -16,6 +16,10 @@ export function ModePill({ mode, stale, text }: Props) {
   const { color, icon } = MODE_LOOK[mode];
   const state = text ?? t(`common.mode.${mode}`);
   return (
-    <Pill icon={icon} color={textInk(stale, color)} text={stale ? t('status.was', { state }) : state} />
+    <Pill
+      icon={icon}
+      color={textInk(stale, color)}
+      text={stale ? t('status.was', { state }) : state}
+    />
   );
 }

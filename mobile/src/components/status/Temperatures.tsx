@@ -13,7 +13,11 @@ import { useTemperature } from './useTemperature';
 
 const MAIN_SERIES = ['dhw', 'flue', 'outdoor', 'room'] as const;
 
-function TemperatureTile({ series, onChart, ...part }: ChartingProps & { series: TemperatureSeries }) {
+function TemperatureTile({
+  series,
+  onChart,
+  ...part
+}: ChartingProps & { series: TemperatureSeries }) {
   const { t } = useTranslation();
   const { name, celsius, targetC, trend, unit, spoken } = useTemperature(part, series);
   const isMissing = celsius === null;

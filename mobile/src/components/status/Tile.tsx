@@ -45,7 +45,12 @@ export function Tile({ name, value, suffix, spoken, grey, onChart, children }: P
   );
 
   return onChart ? (
-    <Touchable aria-label={spoken} accessibilityHint={t('status.chartIt')} onPress={onChart} style={style}>
+    <Touchable
+      aria-label={spoken}
+      accessibilityHint={t('status.chartIt')}
+      onPress={onChart}
+      style={style}
+    >
       {face}
     </Touchable>
   ) : (

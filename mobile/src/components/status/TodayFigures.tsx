@@ -20,9 +20,17 @@ export function TodayFigures({ deviceId, stale }: PartProps) {
   );
   return (
     <TileCard title={dayText(data.until, today, timeZone)} columns={3}>
-      {tile(t('status.today.burning'), t('status.today.hours', hours), t('status.today.spokenHours', hours))}
+      {tile(
+        t('status.today.burning'),
+        t('status.today.hours', hours),
+        t('status.today.spokenHours', hours),
+      )}
       {tile(t('status.today.ignitions'), String(data.ignitions), String(data.ignitions))}
-      {tile(t('status.today.averagePower'), percentText(data.averagePowerPct), spokenPercent(data.averagePowerPct))}
+      {tile(
+        t('status.today.averagePower'),
+        percentText(data.averagePowerPct),
+        spokenPercent(data.averagePowerPct),
+      )}
     </TileCard>
   );
 }

@@ -7,19 +7,22 @@ import { Row } from '../ui/Row';
 
 interface Props {
   deviceId: string;
-  refreshing: boolean;
-  onRefresh: () => void;
+  busy: boolean;
+  onPress: () => void;
 }
 
 /** For whoever cannot pull to refresh: a browser, a keyboard or a screen reader. */
-export function UpdateLine({ deviceId, refreshing, onRefresh }: Props) {
+export function UpdateLine({ deviceId, ...refresh }: Props) {
   const { t } = useTranslation();
   const { momentOf } = useBoilerCalendar(deviceId);
-  const moment = statusStore.useSelected([deviceId], (snapshot) => snapshot && momentOf(snapshot.at));
+  const moment = statusStore.useSelected(
+    [deviceId],
+    (snapshot) => snapshot && momentOf(snapshot.at),
+  );
   return (
     <Row spread>
       {moment && <Note text={t('status.lastUpdate', { moment })} />}
-      <Button kind="quiet" icon="refresh-cw" label={t('status.refresh')} busy={refreshing} onPress={onRefresh} />
+      <Button kind="quiet" icon="refresh-cw" label={t('status.refresh')} {...refresh} />
     </Row>
   );
 }

@@ -9,7 +9,9 @@ export const percentText = (percent: number | null) =>
   percent === null ? DASH : t('status.percent', { value: Math.round(percent) });
 
 export const spokenPercent = (percent: number | null) =>
-  percent === null ? t('common.unknown') : t('status.spokenPercent', { value: Math.round(percent) });
+  percent === null
+    ? t('common.unknown')
+    : t('status.spokenPercent', { value: Math.round(percent) });
 
 export const seriesText = (series: Series, value: number | null, unit: TempUnit) =>
   series === 'power' ? percentText(value) : readingText(value, unit);
