@@ -1,16 +1,19 @@
+import { systemClock } from '@boiler/shared/clock';
 import { useEffect } from 'react';
 import type { z } from 'zod';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { cache } from '../services/cache.service';
 import { asFailure, type Failure } from '../utils/failure';
-import { forgetting, refetching, unconfirming } from './storeSignals';
+import { forgetting, refetching, unconfirming, type RefetchScope } from './storeSignals';
 
 interface Definition<Key extends string[], Data> {
   name: string;
   schema: z.ZodType<Data>;
   /** The key is empty for the account's own data. Otherwise it starts with the device's id. */
   load: (...key: Key) => Promise<Data>;
+  /** Polls less often than the rest, for answers that are large or slow to change. */
+  pollEveryMs?: number;
 }
 
 export interface Entry<Data> {
@@ -28,6 +31,7 @@ interface Slot<Key, Data> {
   watchers: number;
   fetching?: Promise<void>;
   fetchAgain?: boolean;
+  fetchedAt: number;
   /** Replayed over the answer under way, which may have been written before them. */
   changesMeanwhile: ((data: Data) => Data)[];
 }
@@ -37,7 +41,7 @@ interface Slot<Key, Data> {
  * A subject needs only a definition, and a line for each live frame that concerns it.
  */
 export function createCachedStore<Key extends string[], Data>(definition: Definition<Key, Data>) {
-  const { name, schema, load } = definition;
+  const { name, schema, load, pollEveryMs = 0 } = definition;
   const useEntries = create<Record<string, Entry<Data>>>(() => ({}));
   const slots = new Map<string, Slot<Key, Data>>();
 
@@ -52,7 +56,13 @@ export function createCachedStore<Key extends string[], Data>(definition: Defini
     const known = slots.get(id);
     if (known) return known;
 
-    const slot: Slot<Key, Data> = { id, key, watchers: 0, changesMeanwhile: [] };
+    const slot: Slot<Key, Data> = {
+      id,
+      key,
+      watchers: 0,
+      fetchedAt: -Infinity,
+      changesMeanwhile: [],
+    };
     slots.set(id, slot);
     void cache.read(id, schema).then((data) => {
       if (!isForgotten(slot) && entryAt(id).data === undefined) amend(id, { data });
@@ -69,6 +79,7 @@ export function createCachedStore<Key extends string[], Data>(definition: Defini
 
   async function fetchOnce(slot: Slot<Key, Data>) {
     slot.changesMeanwhile = [];
+    slot.fetchedAt = systemClock.monotonic();
     try {
       const answer = await load(...slot.key);
       const data = slot.changesMeanwhile.reduce<Data>((held, change) => change(held), answer);
@@ -123,11 +134,15 @@ export function createCachedStore<Key extends string[], Data>(definition: Defini
 
   const watched = () => [...slots.values()].filter((slot) => slot.watchers > 0);
 
+  function isDue({ id, fetching, fetchedAt }: Slot<Key, Data>, scope: RefetchScope) {
+    if (scope === 'all') return true;
+    if (fetching) return false;
+    if (!entryAt(id).confirmed) return true;
+    return scope === 'polled' && systemClock.monotonic() - fetchedAt >= pollEveryMs;
+  }
+
   refetching.on((scope) => {
-    for (const slot of watched()) {
-      const isDue = scope === 'all' || !(entryAt(slot.id).confirmed || slot.fetching);
-      if (isDue) void refetch(slot);
-    }
+    for (const slot of watched()) if (isDue(slot, scope)) void refetch(slot);
   });
   unconfirming.on(() => slots.forEach(({ id }) => amend(id, { confirmed: false })));
   forgetting.on((isGone) => {

@@ -29,7 +29,7 @@ const { getState, setState } = useConnectionStore;
 export function poll() {
   const { phoneOnline, foreground, socketOpen, serverAnswers } = getState();
   if (!phoneOnline || !foreground) return;
-  refetching.emit(socketOpen && serverAnswers ? 'unconfirmed' : 'all');
+  refetching.emit(socketOpen && serverAnswers ? 'unconfirmed' : 'polled');
 }
 
 /** Keeps what is on screen current, for as long as someone is signed in. */

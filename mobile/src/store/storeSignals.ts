@@ -2,8 +2,11 @@ import { createSignal } from '../utils/signal';
 
 // What every store that holds server data has to hear.
 
-/** Fetch what is on screen: all of it, or only what the server has not confirmed. */
-export const refetching = createSignal<'all' | 'unconfirmed'>();
+/** Everything, what a poll is due for, or only what the server has not confirmed. */
+export type RefetchScope = 'all' | 'polled' | 'unconfirmed';
+
+/** Fetch what is on screen again. */
+export const refetching = createSignal<RefetchScope>();
 
 /** The app has been out of touch, so what it holds may no longer be true. */
 export const unconfirming = createSignal();

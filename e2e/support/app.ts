@@ -1,0 +1,35 @@
+import type { Page } from '@playwright/test';
+
+export const OWNER_EMAIL = 'owner@example.com';
+const PASSWORD = 'a long enough password';
+
+/** Makes an account on the server's own page, and ends in the app at the address it began at. */
+export async function signUp(page: Page, email: string, name: string) {
+  await page.getByRole('button', { name: 'Continue with account' }).click();
+  await page.getByRole('link', { name: 'Create an account' }).click();
+  await page.getByLabel('Name').fill(name);
+  await submitCredentials(page, email, 'Create account');
+}
+
+/** For an account that `signUp` made. */
+export async function signIn(page: Page, email: string) {
+  await page.getByRole('button', { name: 'Continue with account' }).click();
+  await submitCredentials(page, email, 'Sign in');
+}
+
+async function submitCredentials(page: Page, email: string, button: string) {
+  await page.getByLabel('E-mail').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByRole('button', { name: button, exact: true }).click();
+  await page.getByRole('button', { name: /^(Back|App settings)$/ }).waitFor();
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+  await page.getByRole('tab', { name, selected: true }).waitFor();
+}
+
+/** Resolves once the web app could be opened again without a network. */
+export async function untilInstalled(page: Page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+}
