@@ -32,6 +32,15 @@ export function faultsOfDay(intervals: Interval[]): DayFault[] {
   return faults;
 }
 
+/** The places, in the day's list, of the intervals that a fault is about. */
+export function placesIn(fault: DayFault): number[] {
+  if (fault.kind === 'overlap') return [fault.first, fault.second];
+  return fault.kind === 'tooMany' ? [] : [fault.index];
+}
+
+export const isFaulty = (faults: DayFault[], index: number) =>
+  faults.some((fault) => placesIn(fault).includes(index));
+
 /** A week without faults can be saved. Intervals may touch, and may come in any order. */
 export const faultsOf = (week: Week): Fault[] =>
   DAYS.flatMap((day) => faultsOfDay(intervalsOn(week, day)).map((fault) => ({ ...fault, day })));
