@@ -27,12 +27,12 @@ const isCounted = (meter: Meter, { bootId, seq }: ReportKey) =>
   meter.some((run) => run.bootId === bootId && run.fromSeq <= seq && seq <= run.toSeq);
 
 /** Drops repeats, and groups the rest into unbroken sequences. */
-function newSequences<Report extends ReportKey>(meter: Meter, reports: Report[]): Report[][] {
+function newSequences(meter: Meter, reports: MeteredReport[]): MeteredReport[][] {
   const ordered = reports
     .filter((report) => !isCounted(meter, report))
     .sort((a, b) => (a.bootId === b.bootId ? a.seq - b.seq : a.bootId < b.bootId ? -1 : 1));
 
-  const sequences: Report[][] = [];
+  const sequences: MeteredReport[][] = [];
   for (const report of ordered) {
     const sequence = sequences.at(-1);
     const previous = sequence?.at(-1);
@@ -82,16 +82,15 @@ function usesOf(before: Count | null, counts: Count[], after: Count | null, zone
 
 /**
  * Counts reports, in whatever order and however often they arrive. The uses of all calls add up
- * to the same as if each report had come once and in order. `fresh` are those not seen before.
+ * to the same as if each report had come once and in order.
  */
-export function countReports<Report extends MeteredReport>(
+export function countReports(
   meter: Meter,
-  reports: Report[],
+  reports: MeteredReport[],
   timeZone: string,
-): { meter: Meter; uses: Use[]; fresh: Report[] } {
-  const sequences = newSequences(meter, reports);
+): { meter: Meter; uses: Use[] } {
   const runs = [...meter];
-  const uses = sequences.flatMap((sequence) => {
+  const uses = newSequences(meter, reports).flatMap((sequence) => {
     const [head] = sequence;
     if (!head) return [];
     const counts = sequence.flatMap(({ count }) => count ?? []);
@@ -109,5 +108,5 @@ export function countReports<Report extends MeteredReport>(
     runs.splice(place, 0, run);
     return usesOf(before, counts, after, timeZone);
   });
-  return { meter: compact(runs), uses, fresh: sequences.flat() };
+  return { meter: compact(runs), uses };
 }

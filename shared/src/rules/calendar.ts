@@ -1,18 +1,19 @@
-import { TZDate } from '@date-fns/tz';
-
-const twoDigits = (value: number) => String(value).padStart(2, '0');
+import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '../clock.ts';
+import { instantOf, offsetAt, wallClockAt } from '../schedule/wallClock.ts';
 
 /** The date, as `YYYY-MM-DD`, that a calendar in that zone shows at an instant. */
-export function dateIn(timeZone: string, at: number): string {
-  const local = new TZDate(at, timeZone);
-  return `${local.getFullYear()}-${twoDigits(local.getMonth() + 1)}-${twoDigits(local.getDate())}`;
-}
+export const dateIn = (timeZone: string, at: number) =>
+  toInstant(wallClockAt(at, timeZone).date * DAY_MS).slice(0, 10);
 
 /** The instant at which a clock in that zone reaches an hour of a date. Hour 24 ends the day. */
-export function instantIn(timeZone: string, date: string, hour = 0): number {
-  const [year = NaN, month = NaN, day = NaN] = date.split('-').map(Number);
-  return new TZDate(year, month - 1, day, hour, timeZone).getTime();
-}
+export const instantIn = (timeZone: string, date: string, hour = 0) =>
+  instantOf(Date.parse(date) / DAY_MS, hour * 60, timeZone);
 
 export const startOfDayIn = (timeZone: string, at: number) =>
-  instantIn(timeZone, dateIn(timeZone, at));
+  instantOf(wallClockAt(at, timeZone).date, 0, timeZone);
+
+/** Some zones are half an hour off, so their hours do not start with those of UTC. */
+export function hourStartsIn(timeZone: string, around: number): (at: number) => number {
+  const offsetMs = offsetAt(around, timeZone) * MINUTE_MS;
+  return (at) => Math.floor((at + offsetMs) / HOUR_MS) * HOUR_MS - offsetMs;
+}
