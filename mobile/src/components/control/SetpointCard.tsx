@@ -8,6 +8,7 @@ import { sendCommand, useRequested } from '../../store/commandStore';
 import { colors } from '../../theme';
 import { setpointText, spokenSetpoint } from '../../utils/format';
 import { refusalText } from '../../utils/refusalText';
+import { TargetLine } from '../schedule/TargetLine';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Note } from '../ui/Note';
@@ -69,6 +70,7 @@ export function SetpointCard({
           onStep={step}
         />
       </Row>
+      {live && <TargetLine deviceId={device.id} circuit={circuit} />}
       {(pending || refusal) && <Divider />}
       {pending && <WaitingLine action={t('control.sending', { value: text })} />}
       {refusal && <Note icon="lock" text={refusal} />}
