@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Db, Engine } from './db/database.ts';
 import type { Hooks } from './hooks.ts';
 import type { Jobs } from './jobs.ts';
+import type { Mailer } from './mail/mailer.ts';
 import type { Signals } from './signals.ts';
 
 /** What every feature is given. */
@@ -15,6 +16,8 @@ export interface Context {
   /** Where people reach this server, without a trailing slash. */
   publicUrl: string;
   dataDir: string;
+  /** Undefined where no mail server is set up. */
+  mailer: Mailer | undefined;
   hooks: Hooks;
   jobs: Jobs;
   signals: Signals;

@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { systemClock, type Clock } from '@boiler/shared/clock';
+import { registerAccounts, type Accounts } from './accounts/accounts.ts';
+import { findCaller } from './accounts/signIns.service.ts';
 import type { Context } from './context.ts';
 import { openDatabase, type DatabaseLocation } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
@@ -10,9 +12,19 @@ import { createApp } from './http/app.ts';
 import type { App, Authenticate } from './http/http.types.ts';
 import { Jobs } from './jobs.ts';
 import { createLog } from './log.ts';
+import { openMailer, type MailOptions } from './mail/mailer.ts';
 import { Signals } from './signals.ts';
 
-export interface ServerOptions extends DatabaseLocation {
+/** What only the stand-in has. */
+interface StandIn {
+  /** A serial that follows from no secret. */
+  serial: string;
+  /** The account that its sign-in page offers. */
+  demoEmail: string;
+  addRoutes(app: App, context: Context, accounts: Accounts): void;
+}
+
+export interface ServerOptions extends DatabaseLocation, MailOptions {
   host: string;
   /** 0 takes a free one. */
   port: number;
@@ -23,11 +35,12 @@ export interface ServerOptions extends DatabaseLocation {
   logLevel?: string;
   /** Which proxies' `X-Forwarded-For` to believe: all, or a list of addresses and ranges. */
   trustProxy?: boolean | string;
-  /** Only the stand-in has these: a serial that follows from no secret, and routes of its own. */
-  standIn?: { serial: string; addRoutes(app: App, context: Context): void };
+  /** Anyone may make an account, invited or not. */
+  openSignUp?: boolean;
+  standIn?: StandIn;
 }
 
-export interface RunningServer {
+export interface RunningServer extends Accounts {
   /** Where it listens, which behind a proxy is not its public address. */
   url: string;
   context: Context;
@@ -44,23 +57,30 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const server = createServer().listen(port, host);
   await once(server, 'listening');
   const url = `http://${host}:${(server.address() as AddressInfo).port}`;
+  const publicUrl = options.publicUrl?.replace(/\/+$/, '') ?? url;
   const context: Context = {
     ...database,
     clock,
     log,
     dataDir,
-    publicUrl: options.publicUrl?.replace(/\/+$/, '') ?? url,
+    publicUrl,
+    mailer: await openMailer(options, publicUrl),
     hooks: new Hooks(),
     jobs: new Jobs(clock, log),
     signals: new Signals(),
   };
 
-  const authenticate: Authenticate = () => Promise.resolve(undefined);
+  const authenticate: Authenticate = (accessToken) => findCaller(context.db, accessToken);
   const app = await createApp(context, { server, authenticate, trustProxy: options.trustProxy });
-  options.standIn?.addRoutes(app, context);
+  const accounts = await registerAccounts(app, context, {
+    openSignUp: options.openSignUp ?? options.standIn !== undefined,
+    demoEmail: options.standIn?.demoEmail,
+  });
+  options.standIn?.addRoutes(app, context, accounts);
   await app.ready();
 
   return {
+    ...accounts,
     url,
     context,
     async close() {

@@ -36,8 +36,12 @@ export function registerOAuthRoutes(app: App, context: Context, auth: Auth): voi
     },
   );
 
-  app.post(OAUTH.signOutPath, { schema: { summary: 'Sign this phone out' } }, async ({ caller }, reply) => {
-    await transact(context, (work) => endSignIn(work, caller));
-    return reply.status(204).send();
-  });
+  app.post(
+    OAUTH.signOutPath,
+    { schema: { summary: 'Sign this phone out' } },
+    async ({ caller }, reply) => {
+      await transact(context, (work) => endSignIn(work, caller));
+      return reply.status(204).send();
+    },
+  );
 }

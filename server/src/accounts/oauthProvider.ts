@@ -1,8 +1,8 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { randomUUID } from 'node:crypto';
+import { kyselyAdapter } from '@better-auth/kysely-adapter';
 import { getOAuthProviderApi, oauthProvider } from '@better-auth/oauth-provider';
 import { OAUTH } from '@boiler/shared/contract/user';
-import { kyselyAdapter } from 'better-auth/adapters/kysely';
 import { createAuthEndpoint } from 'better-auth/api';
 import { betterAuth } from 'better-auth/minimal';
 import { z } from 'zod';
@@ -62,8 +62,14 @@ const directSignIn = (provider: ReturnType<typeof createProvider>) => ({
         const client = await api.getClient(OAUTH.clientId);
         const user = await call.context.internalAdapter.findUserById(call.body.userId);
         if (!client || !user) throw new Error('There is no such user, or the app is unregistered.');
-        const scopes = [...OAUTH.scopes];
-        return api.issueTokens({ client, user, scopes, authorizationCodeId: randomUUID() });
+        // The library's types leave the code's id out, but it stores it, and it names the sign-in.
+        const grant = {
+          client,
+          user,
+          scopes: [...OAUTH.scopes],
+          authorizationCodeId: randomUUID(),
+        };
+        return api.issueTokens(grant);
       },
     ),
   },

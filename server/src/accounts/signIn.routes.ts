@@ -9,7 +9,14 @@ import type { App } from '../http/http.types.ts';
 import { createAccount, ensureAccount } from './accounts.service.ts';
 import { admits } from './admission.ts';
 import { askAuth, type Auth } from './oauthProvider.ts';
-import { FORM_ROUTE, formHandler, FormProblems, PAGE_ROUTE, queryOf, sendPage } from './pages/browser.ts';
+import {
+  FORM_ROUTE,
+  formHandler,
+  FormProblems,
+  PAGE_ROUTE,
+  queryOf,
+  sendPage,
+} from './pages/browser.ts';
 import { closingPage, signInPage, signUpPage, type PageState } from './pages/pages.ts';
 import { AUTH_BASE_PATH, PAGE_PATHS } from './pages/paths.ts';
 import { MAX_PASSWORD_LENGTH, passwordSchema } from './password.ts';
@@ -52,7 +59,12 @@ async function authorize(auth: Auth, { email, password }: Credentials, flow: str
   return z.object({ url: z.string() }).parse(await response.json()).url;
 }
 
-export function registerSignInRoutes(app: App, context: Context, auth: Auth, options: SignInOptions) {
+export function registerSignInRoutes(
+  app: App,
+  context: Context,
+  auth: Auth,
+  options: SignInOptions,
+) {
   const { openSignUp, demoEmail } = options;
   const showSignIn = (state: PageState) => signInPage(state, demoEmail !== undefined);
   const showSignUp = (state: PageState) => signUpPage(state, !openSignUp);

@@ -39,7 +39,8 @@ async function requestTokens(auth: Auth, form: Record<string, string>) {
 
   // A retry more than an hour late is given an access token that has expired since.
   const stale = staleReplaySchema.safeParse(answer);
-  if (stale.success) return requestTokens(auth, { ...form, refresh_token: stale.data.refresh_token });
+  if (stale.success)
+    return requestTokens(auth, { ...form, refresh_token: stale.data.refresh_token });
   return { status: response.status, answer };
 }
 

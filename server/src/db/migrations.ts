@@ -1,21 +1,18 @@
+import { createAccountTables } from '../accounts/accounts.migration.ts';
 import { createAlarmTables } from '../alarms/alarms.migration.ts';
 import { createCommandTables } from '../commands/commands.migration.ts';
 import { createDeviceTables } from '../devices/devices.migration.ts';
 import { createEventTables } from '../events/events.migration.ts';
+import { createNotificationTables } from '../notifications/notifications.migration.ts';
 import { createPairingTables } from '../pairing/pairing.migration.ts';
 import { createScheduleTables } from '../schedules/schedules.migration.ts';
+import { createSharingTables } from '../sharing/sharing.migration.ts';
 import { createStatusTables } from '../status/status.migration.ts';
 import type { SchemaChange } from './columns.ts';
 
 /** They run in the order of their names. A released one never changes: add another. */
 export const MIGRATIONS: Record<string, SchemaChange> = {
-  '001-accounts': (db) =>
-    db.schema
-      .createTable('users')
-      .addColumn('id', 'text', (column) => column.primaryKey())
-      .addColumn('name', 'text')
-      .addColumn('tempUnit', 'text')
-      .execute(),
+  '001-accounts': createAccountTables,
   '002-devices': createDeviceTables,
   '003-pairing': createPairingTables,
   '004-status': createStatusTables,
@@ -23,4 +20,6 @@ export const MIGRATIONS: Record<string, SchemaChange> = {
   '006-schedules': createScheduleTables,
   '007-alarms': createAlarmTables,
   '008-events': createEventTables,
+  '020-sharing': createSharingTables,
+  '021-notifications': createNotificationTables,
 };

@@ -21,10 +21,18 @@ function toApiError(error: FastifyError): ApiError {
   return new ApiError('internal', 'The server could not do that. Try again in a moment.');
 }
 
+/** What to tell the caller. A failure that is not theirs is logged. */
+export function explainError(error: FastifyError, request: FastifyRequest): ApiError {
+  const explained = toApiError(error);
+  if (explained.code === 'internal') {
+    request.log.error({ err: error, req: request }, 'A request failed');
+  }
+  return explained;
+}
+
 /** Gives every failure the shape `{ error: { code, message } }`. */
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const { code, message } = toApiError(error);
-  if (code === 'internal') request.log.error({ err: error, req: request }, 'A request failed');
+  const { code, message } = explainError(error, request);
   if (code === 'unauthorized') reply.header('www-authenticate', 'Bearer');
   const body: ErrorBody = { error: { code, message } };
   void reply.status(ERROR_STATUS[code]).type('application/json').send(JSON.stringify(body));

@@ -94,8 +94,15 @@ export async function acceptInvitation(work: Work, userId: string, token: string
 }
 
 async function checkRoomFor({ db }: Work, userId: string): Promise<void> {
-  const held = await db.selectFrom('deviceMembers').select('role').where('userId', '=', userId).execute();
+  const held = await db
+    .selectFrom('deviceMembers')
+    .select('role')
+    .where('userId', '=', userId)
+    .execute();
   if (held.length >= MAX_DEVICES_AN_ACCOUNT) {
-    throw new ApiError('limitReached', `An account can have at most ${MAX_DEVICES_AN_ACCOUNT} controllers.`);
+    throw new ApiError(
+      'limitReached',
+      `An account can have at most ${MAX_DEVICES_AN_ACCOUNT} controllers.`,
+    );
   }
 }

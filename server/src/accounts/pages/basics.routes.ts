@@ -1,6 +1,6 @@
 import { ERROR_STATUS } from '@boiler/shared/contract/error';
 import type { FastifyError } from 'fastify';
-import { toApiError } from '../../http/errors.ts';
+import { explainError } from '../../http/errors.ts';
 import type { App } from '../../http/http.types.ts';
 import { SCRIPT, STYLES } from './assets.ts';
 import { PAGE_ROUTE, sendPage } from './browser.ts';
@@ -22,7 +22,7 @@ export function registerPageBasics(app: App): void {
   );
 
   app.setErrorHandler((error: FastifyError, request, reply) => {
-    const { code, message } = toApiError(error, request);
+    const { code, message } = explainError(error, request);
     return sendPage(reply.status(ERROR_STATUS[code]), closingPage('That did not work', message));
   });
 }
