@@ -1,11 +1,13 @@
 import { Command } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
+import { probeVerb } from './verbs/probe.verb.ts';
 
 // A verb imports the server or a driver inside its action, so that the others start quickly.
 const program = new Command('boiler-monitor')
   .description(manifest.description)
   .version(manifest.version)
-  .showHelpAfterError('Add --help to see what it takes.');
+  .showHelpAfterError('Add --help to see what it takes.')
+  .addCommand(probeVerb);
 
 try {
   await program.parseAsync();
