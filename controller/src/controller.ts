@@ -21,15 +21,13 @@ import { Outbox } from './reports/outbox.ts';
 import { Routine } from './routine.ts';
 import { openSaved } from './saved/saved.store.ts';
 import { TrustedTime } from './time/trustedTime.ts';
-import { setupRoutes, type SetupRoutes } from './wifi/setup.routes.ts';
 
 const ASK_SYSTEM_CLOCK_EVERY_MS = 30 * SECOND_MS;
 
 /** What runs beside the boiler: it wires the parts together, and speaks for them on the link. */
 export class Controller {
   readonly serial: string;
-  /** Empty without a radio. */
-  readonly setupRoutes: SetupRoutes;
+  readonly windows: PairingWindows;
 
   private readonly secret: string;
   private readonly context: ControllerContext;
@@ -38,11 +36,10 @@ export class Controller {
   private readonly outbox: Outbox;
   private readonly routine: Routine;
   private readonly commands: Commands;
-  private readonly windows: PairingWindows;
   private cancelAskingSystem: Cancel | undefined;
 
   constructor(private readonly options: ControllerOptions) {
-    const { folder, clock, events, driver, radio, standIn } = options;
+    const { folder, clock, events, driver, standIn } = options;
     const { secret, saved } = openSaved(folder);
     const bootId = randomBytes(9).toString('base64url');
     const context = { bootId, clock, events, saved, time: new TrustedTime(clock) };
@@ -63,7 +60,6 @@ export class Controller {
     });
     this.commands = new Commands(context, this.link, this.routine, standIn?.verdict);
     this.windows = new PairingWindows(context, standIn?.code);
-    this.setupRoutes = radio ? setupRoutes(this.windows, radio) : {};
   }
 
   get isLinked(): boolean {
@@ -75,15 +71,23 @@ export class Controller {
   }
 
   /**
-   * Fails if the boiler cannot be read while it is being set up. Once paired it starts regardless,
-   * since after a power cut the boiler may come back later than the controller does.
+   * Comes before `start`, and fails if a boiler that is to be paired cannot be read. A paired one is
+   * not waited for, since after a power cut it may come back later than the controller does.
+   * `reset` leaves the present owner, with all of their history.
    */
-  async start(): Promise<void> {
-    const { driver, clock, reset, standIn } = this.options;
-    if (reset) resetOwnership(this.context);
-    if (!this.isPaired) await this.boiler.read();
-    await this.askSystemClock();
+  async meetBoiler({ reset = false } = {}): Promise<void> {
+    if (this.isPaired && !reset) return;
+    if (reset) {
+      // Read first, so that a mistyped address does not cost the owner their history.
+      await this.options.driver.read();
+      resetOwnership(this.context);
+    }
+    await this.boiler.read();
+  }
 
+  async start(): Promise<void> {
+    const { driver, clock, standIn } = this.options;
+    await this.askSystemClock();
     this.relayEvents();
     if (!this.isPaired || standIn) this.windows.open();
     driver.onChange?.(() => void this.routine.poll());
@@ -125,7 +129,7 @@ export class Controller {
     });
     for (const change of ['paired', 'unpaired'] as const) {
       events.on(change, () => {
-        this.windows.close();
+        this.windows.spend();
         this.routine.retune();
       });
     }

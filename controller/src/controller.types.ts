@@ -28,7 +28,5 @@ export interface ControllerOptions {
   isSystemClockSet: () => Promise<boolean>;
   /** Without one, the controller is a gateway on its computer's network. */
   radio?: Radio;
-  /** Leaves its owner, with all of their history, and waits to be paired again. */
-  reset?: boolean;
   standIn?: StandInScript;
 }

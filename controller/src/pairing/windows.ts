@@ -44,11 +44,16 @@ export class PairingWindows {
     events.emit('windowOpened', { ...opened, closesInMs: PAIRING_WINDOW_MS });
   }
 
+  /** Its time or its tries have run out. */
   close(): void {
-    if (this.standingCode) return this.open();
-    if (!this.window) return;
-    this.stop();
-    this.context.events.emit('windowClosed');
+    this.spend();
+    if (!this.window) this.context.events.emit('windowClosed');
+  }
+
+  /** A code works once. */
+  spend(): void {
+    if (this.standingCode) this.open();
+    else this.stop();
   }
 
   /** For the set-up API. The server counts the tries at pairing itself. */

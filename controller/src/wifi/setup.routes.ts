@@ -13,8 +13,7 @@ export interface SetupAnswer {
   body?: unknown;
 }
 
-/** A path's handler, from the JSON body of a POST. Whatever serves the hotspot mounts these. */
-export type SetupRoutes = Record<string, (body: unknown) => Promise<SetupAnswer>>;
+export type SetupRoutes = ReturnType<typeof setupRoutes>;
 
 const FAILURES: Record<WifiSetupErrorCode, { status: number; message: string }> = {
   invalid: { status: 400, message: 'The request is not valid.' },
@@ -28,7 +27,8 @@ function failure(code: WifiSetupErrorCode, message = FAILURES[code].message): Se
   return { status: FAILURES[code].status, body: { error: { code, message } } };
 }
 
-export function setupRoutes(windows: PairingWindows, radio: Radio): SetupRoutes {
+/** Each path's handler, from the JSON body of a POST. Whatever serves the hotspot mounts these. */
+export function setupRoutes(windows: PairingWindows, radio: Radio) {
   const withCode =
     <Request extends { code: string }>(
       schema: z.ZodType<Request>,

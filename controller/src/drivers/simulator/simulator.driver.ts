@@ -16,6 +16,28 @@ export interface SimulatorOptions {
   plant?: Plant;
 }
 
+export function boilerStateOf(plant: Plant, at: number): BoilerState {
+  const { ch, dhw } = plant.settingsC;
+  return {
+    description: {
+      model: 'Simulated boiler',
+      firmware: '1.0.0',
+      capabilities: { ranges: SIMULATOR_RANGES, unsupported: {} },
+    },
+    fingerprint: FINGERPRINT,
+    reading: readingOf(plant, at),
+    circuits: { ch: { settingC: ch, targetC: ch }, dhw: { settingC: dhw, targetC: dhw } },
+    summer: plant.summer,
+    burnRateKgH: null,
+    alarms: plant.alarms.map((alarm) => ({
+      ...alarm,
+      active: true,
+      raisedLocal: null,
+      clearedLocal: null,
+    })),
+  };
+}
+
 function changesFor(change: BoilerChange, plant: Plant): Partial<Plant> {
   switch (change.type) {
     case 'power':
@@ -72,27 +94,9 @@ export class SimulatorDriver implements Driver {
 
   async read(): Promise<BoilerState> {
     await this.reach();
-    const { plant } = this;
-    const reading = readingOf(plant, this.options.clock.now());
-    const { ch, dhw } = plant.settingsC;
-    return {
-      description: {
-        model: 'Simulated boiler',
-        firmware: '1.0.0',
-        capabilities: { ranges: SIMULATOR_RANGES, unsupported: {} },
-      },
-      fingerprint: FINGERPRINT,
-      reading: this.options.scripted ? { ...reading, pelletLevelPct: null } : reading,
-      circuits: { ch: { settingC: ch, targetC: ch }, dhw: { settingC: dhw, targetC: dhw } },
-      summer: plant.summer,
-      burnRateKgH: null,
-      alarms: plant.alarms.map((alarm) => ({
-        ...alarm,
-        active: true,
-        raisedLocal: null,
-        clearedLocal: null,
-      })),
-    };
+    const state = boilerStateOf(this.plant, this.options.clock.now());
+    if (!this.options.scripted) return state;
+    return { ...state, reading: { ...state.reading, pelletLevelPct: null } };
   }
 
   async write(change: BoilerChange, conditions: WriteConditions): Promise<BoilerState> {

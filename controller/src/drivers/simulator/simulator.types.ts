@@ -10,6 +10,13 @@ export const simulatedAlarmSchema = z.object({
 });
 export type SimulatedAlarm = z.infer<typeof simulatedAlarmSchema>;
 
+export const IGNITION_FAILURE: SimulatedAlarm = {
+  code: 8,
+  text: 'Ignition failed',
+  advice: 'Check that pellets reach the burner and that the grate is clean.',
+  resettable: true,
+};
+
 /** The boiler with its house, tank and hopper, at one moment. */
 export const plantSchema = z.object({
   on: z.boolean(),
