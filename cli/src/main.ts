@@ -1,18 +1,27 @@
 import { Command } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
+import { describeFailure } from './failure.ts';
+import { demoVerb } from './verbs/demo.verb.ts';
+import { gatewayVerb } from './verbs/gateway.verb.ts';
+import { householdVerb } from './verbs/household.verb.ts';
 import { probeVerb } from './verbs/probe.verb.ts';
+import { serveVerb } from './verbs/serve.verb.ts';
 
-// A verb imports the server or a driver inside its action, so that the others start quickly.
+// A verb imports the server or the controller inside its action, so that the others start quickly.
 const program = new Command('boiler-monitor')
   .description(manifest.description)
   .version(manifest.version)
   .showHelpAfterError('Add --help to see what it takes.')
+  .addCommand(demoVerb)
+  .addCommand(serveVerb)
+  .addCommand(gatewayVerb)
+  .addCommand(householdVerb)
   .addCommand(probeVerb);
 
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(`error: ${error instanceof Error ? error.message : String(error)}`);
+  console.error(`error: ${describeFailure(error)}`);
   // A start that failed half-way may have left a socket or a timer open.
   process.exit(1);
 }

@@ -16,6 +16,20 @@ function parseFolder(text: string): string {
   return resolve(text);
 }
 
+/** For a switch that is also a variable, where merely being set must not mean yes. */
+export function parseYesOrNo(text: string): boolean {
+  if (/^(yes|true|on|1)$/i.test(text.trim())) return true;
+  if (/^(no|false|off|0|)$/i.test(text.trim())) return false;
+  throw new InvalidArgumentError('Say yes or no.');
+}
+
+export function parseWebAddress(text: string): string {
+  const url = URL.parse(text.trim());
+  const isPlain = url && !url.username && !url.password && !url.search && !url.hash;
+  if (isPlain && /^https?:$/.test(url.protocol)) return url.href.replace(/\/+$/, '');
+  throw new InvalidArgumentError('Write it like https://boiler.example.com.');
+}
+
 export const portOption = () =>
   new Option('--port <number>', 'port to listen on; 0 picks a free one')
     .env('PORT')
@@ -32,9 +46,9 @@ export const dataDirOption = () =>
     .default(join(homedir(), '.boiler-monitor'), '~/.boiler-monitor');
 
 export const publicUrlOption = () =>
-  new Option('--public-url <url>', 'the address at which phones reach the server').env(
-    'PUBLIC_URL',
-  );
+  new Option('--public-url <url>', 'the address at which phones reach the server')
+    .env('PUBLIC_URL')
+    .argParser(parseWebAddress);
 
 export const databaseUrlOption = () =>
   new Option('--database-url <url>', 'a PostgreSQL database to use in place of SQLite').env(

@@ -1,18 +1,24 @@
-/** Time for a slow boiler to take its base setpoints back, and well within systemd's 90 s. */
-const STOP_DEADLINE_MS = 45_000;
+/** Time for a slow boiler to take its base setpoints back, and within systemd's 90 s. */
+const STOP_DEADLINE_MS = 75_000;
 
 const SIGNALS = ['SIGINT', 'SIGTERM'] as const;
+/** npm passes on the Ctrl-C that its child got too, so one key press can arrive twice. */
+const ECHO_MS = 1000;
 
-/** Resolves once a signal has come and `stop` is done. A second signal ends the process at once. */
-export async function runUntilSignal(stop: () => Promise<void>): Promise<void> {
+/**
+ * Says that it is ready, and resolves once a signal has come and `stop` is done.
+ * A later second signal ends the process at once.
+ */
+export async function runUntilSignal(stop: () => Promise<void>, readyText: string): Promise<void> {
   await new Promise<void>((resolve) => {
-    const onSignal = () => {
-      for (const signal of SIGNALS) process.off(signal, onSignal);
-      resolve();
-    };
-    for (const signal of SIGNALS) process.on(signal, onSignal);
+    for (const signal of SIGNALS) process.on(signal, () => resolve());
+    console.log(readyText);
   });
 
+  setTimeout(
+    () => SIGNALS.forEach((signal) => process.removeAllListeners(signal)),
+    ECHO_MS,
+  ).unref();
   setTimeout(() => {
     console.error('error: Stopping took too long, so it was cut short.');
     process.exit(1);

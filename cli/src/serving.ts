@@ -1,0 +1,68 @@
+import { fileURLToPath } from 'node:url';
+import type { RunningServer } from '@boiler/server/server';
+import { Option, type Command } from 'commander';
+import {
+  databaseUrlOption,
+  dataDirOption,
+  hostOption,
+  makeFolder,
+  parseYesOrNo,
+  portOption,
+  publicUrlOption,
+  smtpUrlOption,
+} from './options.ts';
+
+/** The build puts the web app beside the executable. */
+export const WEB_ROOT = fileURLToPath(new URL('web', import.meta.url));
+
+export interface ServerFlags {
+  port: number;
+  host: string;
+  dataDir: string;
+  publicUrl?: string;
+  databaseUrl?: string;
+  smtpUrl?: string;
+  mailFrom?: string;
+  openSignUp?: boolean;
+  trustProxy?: string;
+  logLevel: string;
+}
+
+/** The options of every verb that runs a real server. */
+export const withServerOptions = (verb: Command) =>
+  verb
+    .addOption(portOption())
+    .addOption(hostOption())
+    .addOption(dataDirOption())
+    .addOption(publicUrlOption())
+    .addOption(databaseUrlOption())
+    .addOption(smtpUrlOption())
+    .addOption(new Option('--mail-from <address>', 'the sender of its mail').env('MAIL_FROM'))
+    .addOption(
+      new Option('--open-sign-up [yes|no]', 'let anyone make an account, invited or not')
+        .env('OPEN_SIGN_UP')
+        .preset('yes')
+        .argParser(parseYesOrNo),
+    )
+    .addOption(
+      new Option(
+        '--trust-proxy <addresses>',
+        'the proxies whose X-Forwarded-For is believed, such as 127.0.0.1',
+      ).env('TRUST_PROXY'),
+    )
+    .addOption(
+      new Option('--log-level <level>', 'the least that the server logs')
+        .env('LOG_LEVEL')
+        .choices(['debug', 'info', 'warn', 'error'])
+        .default('info'),
+    );
+
+export async function startRealServer(flags: ServerFlags): Promise<RunningServer> {
+  const { startServer } = await import('@boiler/server/server');
+  return startServer({ ...flags, dataDir: makeFolder(flags.dataDir, 'server'), webRoot: WEB_ROOT });
+}
+
+export function describeServer({ url, setUpLink }: RunningServer): string {
+  const ready = `The server is ready at ${url}`;
+  return setUpLink ? `${ready}\nMake the first account at ${setUpLink}` : ready;
+}
