@@ -4,7 +4,7 @@ import type { Circuit } from '@boiler/shared/contract/common';
 import type { Range } from '@boiler/shared/contract/limits';
 import { isWithin } from '@boiler/shared/rules/ranges';
 import PQueue from 'p-queue';
-import { BoilerError } from '../boilerError.ts';
+import { BoilerError, type BoilerFault } from '../boilerError.ts';
 import type { BoilerChange, BoilerState, Driver, WriteConditions } from '../driver.types.ts';
 import type { HttpLine } from './httpLine.ts';
 
@@ -67,9 +67,11 @@ function readsBack(change: BoilerChange, before: BoilerState, after: BoilerState
   }
 }
 
-/** The request may have arrived though its answer did not. */
-const isLostAnswer = (error: unknown) =>
-  error instanceof BoilerError && (error.fault === 'unreachable' || error.fault === 'badReply');
+const CLEAR_REFUSALS: BoilerFault[] = ['refused', 'busy', 'unsupported'];
+
+/** After a lost or odd answer the change may well have been made. Only reading tells. */
+const leavesDoubt = (error: unknown) =>
+  error instanceof BoilerError && !CLEAR_REFUSALS.includes(error.fault);
 
 /** Makes a driver of a protocol, with the rules of safe writing that all real boilers share. */
 export function guardedDriver(protocol: BoilerProtocol, line: HttpLine, clock: Clock): Driver {
@@ -104,7 +106,7 @@ export function guardedDriver(protocol: BoilerProtocol, line: HttpLine, clock: C
     try {
       await protocol.send(change);
     } catch (error) {
-      if (!isLostAnswer(error)) throw error;
+      if (!leavesDoubt(error)) throw error;
     }
     return readBack((after) => readsBack(change, before, after));
   }
