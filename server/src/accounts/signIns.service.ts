@@ -1,5 +1,6 @@
 import type { Db } from '../db/database.ts';
 import type { Work } from '../db/transact.ts';
+import { ApiError } from '../http/apiError.ts';
 import type { Caller } from '../http/http.types.ts';
 import { tokenHash } from './tokens.ts';
 import { lockUser } from './users.queries.ts';
@@ -16,6 +17,16 @@ export const findCaller = (db: Db, accessToken: string): Promise<Caller | undefi
     .where('expiresAt', '>', systemInstant())
     .where('revoked', 'is', null)
     .executeTakeFirst();
+
+/** For a write that must not outlive the sign-in: a sign-out comes wholly before it or after it. */
+export async function holdSignIn(work: Work, { userId, signInId }: Caller): Promise<void> {
+  await lockUser(work, userId);
+  await work.db
+    .selectFrom('oauthRefreshToken')
+    .select('userId')
+    .where('authorizationCodeId', '=', signInId)
+    .executeTakeFirstOrThrow(() => new ApiError('unauthorized', 'This phone was signed out.'));
+}
 
 /**
  * Signs one phone out: its tokens, its sockets and its push registration. The library's own

@@ -1,7 +1,7 @@
 import { countedKey, partOf, required, type SchemaChange } from '../db/columns.ts';
 
 const INDEXES = {
-  notificationsByUser: ['notifications', 'userId', 'position'],
+  notificationsByUser: ['notifications', 'userId', 'id'],
   notificationsByMember: ['notifications', 'deviceId', 'userId'],
   pushSubscriptionsByUser: ['pushSubscriptions', 'userId'],
   pushSubscriptionsBySignIn: ['pushSubscriptions', 'signInId'],
@@ -12,8 +12,7 @@ const INDEXES = {
 export const createNotificationTables: SchemaChange = async ({ schema }, engine) => {
   await schema
     .createTable('notifications')
-    .addColumn('position', ...countedKey(engine))
-    .addColumn('id', 'text', (column) => column.notNull().unique())
+    .addColumn('id', ...countedKey(engine))
     .addColumn('userId', 'text', partOf('users.id'))
     .addColumn('deviceId', 'text')
     .addColumn('at', 'bigint', required)
@@ -40,7 +39,7 @@ export const createNotificationTables: SchemaChange = async ({ schema }, engine)
   await schema
     .createTable('deliveries')
     .addColumn('id', ...countedKey(engine))
-    .addColumn('notificationId', 'text', partOf('notifications.id'))
+    .addColumn('notificationId', 'bigint', partOf('notifications.id'))
     .addColumn('endpoint', 'text', (column) =>
       column.references('pushSubscriptions.endpoint').onDelete('cascade'),
     )
@@ -51,7 +50,6 @@ export const createNotificationTables: SchemaChange = async ({ schema }, engine)
   await schema
     .createTable('silentDevices')
     .addColumn('deviceId', 'text', (column) => partOf('devices.id')(column).primaryKey())
-    .addColumn('lastSeenAt', 'bigint', required)
     .execute();
 
   for (const [name, [table, ...columns]] of Object.entries(INDEXES)) {

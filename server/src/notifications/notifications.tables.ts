@@ -1,12 +1,10 @@
 import type { Generated } from 'kysely';
 import type { Json } from '../db/columns.ts';
-import type { Notice } from './notice.types.ts';
+import type { Notice } from './notice.ts';
 
 export interface NotificationRow {
-  /** Orders those of one millisecond. */
-  position: Generated<number>;
-  /** Random, so that no id comes twice even after a restore. */
-  id: string;
+  /** A number, because Android draws a push for a closed app only if its id is one. */
+  id: Generated<number>;
   userId: string;
   /** Null for a test. The row goes when the user loses access to the device. */
   deviceId: string | null;
@@ -26,7 +24,7 @@ export interface PushSubscriptionRow {
 /** The outbox: a row stays until its push service or mail server has taken it. */
 export interface DeliveryRow {
   id: Generated<number>;
-  notificationId: string;
+  notificationId: number;
   /** Null for e-mail. */
   endpoint: string | null;
   attempts: number;
@@ -38,5 +36,5 @@ export interface NotificationTables {
   pushSubscriptions: PushSubscriptionRow;
   deliveries: DeliveryRow;
   /** The devices whose people were told "No contact", and not yet "Back online". */
-  silentDevices: { deviceId: string; lastSeenAt: number };
+  silentDevices: { deviceId: string };
 }

@@ -2,7 +2,7 @@ import type { Hint } from '@boiler/shared/contract/status';
 
 /** What happened. It holds numbers and not sentences, so that each reader gets their own unit. */
 export type Notice =
-  | { kind: 'alarm'; code: number; text: string; advice: string | null }
+  | { kind: 'alarm'; code: number; text: string; advice: string | null; cleared: boolean }
   | { kind: 'lowPellets'; levelPct: number; stockKg: number; daysLeft: number | null }
   | {
       kind: 'noContact';
@@ -17,4 +17,5 @@ export type Notice =
   | { kind: 'test' };
 
 /** Many ignitions wear the igniter, but can wait until someone opens the app. */
-export type NotifiedHint = Exclude<Hint, 'manyIgnitions'>;
+export const NOTIFIED_HINTS = ['frostRisk', 'onButCold'] as const satisfies Hint[];
+export type NotifiedHint = (typeof NOTIFIED_HINTS)[number];
