@@ -13,6 +13,8 @@ import type { App, Authenticate } from './http/http.types.ts';
 import { Jobs } from './jobs.ts';
 import { createLog } from './log.ts';
 import { openMailer, type MailOptions } from './mail/mailer.ts';
+import { registerNotifications } from './notifications/notifications.ts';
+import { registerSharing } from './sharing/sharing.routes.ts';
 import { Signals } from './signals.ts';
 
 /** What only the stand-in has. */
@@ -37,6 +39,8 @@ export interface ServerOptions extends DatabaseLocation, MailOptions {
   trustProxy?: boolean | string;
   /** Anyone may make an account, invited or not. */
   openSignUp?: boolean;
+  /** Private addresses and ranges to which pushes may go, for a push service of one's own. */
+  pushNetworks?: string[];
   standIn?: StandIn;
 }
 
@@ -76,6 +80,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     openSignUp: options.openSignUp ?? options.standIn !== undefined,
     demoEmail: options.standIn?.demoEmail,
   });
+  registerSharing(app, context);
+  await registerNotifications(app, context, options.pushNetworks ?? []);
   options.standIn?.addRoutes(app, context, accounts);
   await app.ready();
 

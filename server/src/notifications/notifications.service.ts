@@ -24,7 +24,12 @@ export async function notify(work: Work, deviceId: string, notice: Notice): Prom
 }
 
 /** Stores the notification, queues it for each phone and for e-mail, and tells the open apps. */
-export async function notifyUser(work: Work, userId: string, deviceId: string | null, notice: Notice) {
+export async function notifyUser(
+  work: Work,
+  userId: string,
+  deviceId: string | null,
+  notice: Notice,
+) {
   const { db, now } = work;
   const { id } = await db
     .insertInto('notifications')
@@ -55,4 +60,7 @@ export async function notifyUser(work: Work, userId: string, deviceId: string | 
 }
 
 export const forgetOldNotifications = ({ db, now }: Work) =>
-  db.deleteFrom('notifications').where('at', '<', now - KEPT_MS).execute();
+  db
+    .deleteFrom('notifications')
+    .where('at', '<', now - KEPT_MS)
+    .execute();

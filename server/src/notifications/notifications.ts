@@ -17,7 +17,9 @@ export async function registerNotifications(app: App, context: Context, pushNetw
 
   watchContact(context);
   context.hooks.reportsStored.add(notifyOfReports);
-  context.jobs.repeat('old notifications', HOUR_MS, () => transact(context, forgetOldNotifications));
+  context.jobs.repeat('old notifications', HOUR_MS, () =>
+    transact(context, forgetOldNotifications),
+  );
 
   const outbox = new Outbox(context, webPush);
   app.addHook('onReady', () => outbox.start());

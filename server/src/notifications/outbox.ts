@@ -90,7 +90,9 @@ export class Outbox {
 
     try {
       const notification = toNotification(row);
-      await (endpoint === null ? this.mail(row.email, notification) : this.push(endpoint, notification));
+      await (endpoint === null
+        ? this.mail(row.email, notification)
+        : this.push(endpoint, notification));
     } catch (error) {
       const retries = clock.now() - row.at < GIVE_UP_AFTER_MS;
       const [path, reason] = [endpoint === null ? 'mail' : 'push', String(error)];

@@ -5,7 +5,6 @@ import { userById } from '../accounts/users.queries.ts';
 import type { Work } from '../db/transact.ts';
 import { lockDevice } from '../devices/devices.queries.ts';
 import { addMember } from '../devices/devices.service.ts';
-import type { DeviceRow } from '../devices/devices.tables.ts';
 import { ApiError } from '../http/apiError.ts';
 import type { ShareRow } from './sharing.tables.ts';
 
@@ -32,14 +31,11 @@ const putShare = ({ db }: Work, share: ShareRow) =>
     .execute();
 
 /** Gives the token. Inviting an address again replaces its token. The device must be locked. */
-export async function invite(work: Work, device: DeviceRow, email: string): Promise<string> {
-  const owner = await userById(work.db, device.ownerId);
-  if (email === owner.email) throw new ApiError('invalid', 'That is your own address.');
-
+export async function invite(work: Work, deviceId: string, email: string): Promise<string> {
   const shares = await work.db
     .selectFrom('shares')
     .select(['email', 'state'])
-    .where('deviceId', '=', device.id)
+    .where('deviceId', '=', deviceId)
     .where('state', '!=', 'revoked')
     .execute();
   if (shares.some((share) => share.email === email && share.state === 'active')) {
@@ -52,7 +48,7 @@ export async function invite(work: Work, device: DeviceRow, email: string): Prom
 
   const token = randomToken();
   await putShare(work, {
-    deviceId: device.id,
+    deviceId,
     email,
     state: 'invited',
     userId: null,

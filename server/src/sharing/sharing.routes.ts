@@ -25,7 +25,13 @@ const config = { rateLimit: perMinute(30) };
 export function registerSharing(app: App, context: Context): void {
   app.get(
     '/devices/:id/shares',
-    { schema: { summary: 'List shares and invitations', params, response: { 200: z.array(shareSchema) } } },
+    {
+      schema: {
+        summary: 'List shares and invitations',
+        params,
+        response: { 200: z.array(shareSchema) },
+      },
+    },
     async (request) => sharesOf(context.db, (await deviceFor(context.db, request, 'share')).id),
   );
 
@@ -50,7 +56,12 @@ export function registerSharing(app: App, context: Context): void {
       });
 
       const link = invitationLink(context.publicUrl, invitation);
-      const mailed = await mailInvitation(context, { to: email, owner, deviceName: device.name, link });
+      const mailed = await mailInvitation(context, {
+        to: email,
+        owner,
+        deviceName: device.name,
+        link,
+      });
       return reply
         .status(201)
         .send({ deviceId: device.id, email, state: 'invited', invitation, link, mailed });
