@@ -15,11 +15,14 @@ import { getDevice } from './deviceStore';
 
 /** About one dp of the 24-hour chart. The last hour follows each report instead. */
 const REFETCH_MS = 5 * MINUTE_MS;
+/** Without the live socket. A history is too large to fetch as often as a status. */
+const POLL_MS = MINUTE_MS;
 
 /** `until` is the end of the period, which for a cached answer is not the present. */
 export const historyStore = createCachedStore({
   name: 'history',
   schema: historySchema.extend({ until: epochMsSchema }),
+  pollEveryMs: POLL_MS,
   async load(deviceId: string, span: ChartSpan) {
     const from = toInstant(serverNow() - CHART_SPANS_MS[span]);
     const history = await api.get(`/devices/${deviceId}/history?from=${from}`, historySchema);
@@ -30,6 +33,7 @@ export const historyStore = createCachedStore({
 export const todayStore = createCachedStore({
   name: 'today',
   schema: dayFiguresSchema.extend({ until: epochMsSchema }),
+  pollEveryMs: POLL_MS,
   async load(deviceId: string) {
     const figures = await api.get(`/devices/${deviceId}/today`, dayFiguresSchema);
     return { ...figures, until: Math.round(serverNow()) };

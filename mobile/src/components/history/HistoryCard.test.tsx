@@ -21,6 +21,7 @@ async function choose(name: string) {
   await pass();
   const plot = screen.queryByTestId('history-plot', DRAWN);
   if (plot) fireEvent(plot, 'layout', { nativeEvent: { layout: { width: PLOT_WIDTH } } });
+  await pass();
 }
 
 async function openHour(history: Partial<History> = { points }) {
