@@ -8,7 +8,9 @@ const curveStrokes = async (page: Page) =>
   (await page.getByTestId('history-curve').getAttribute('d'))?.match(/M/g)?.length;
 
 const runningAnimations = (page: Page) =>
-  page.evaluate(() => document.getAnimations().filter((each) => each.playState === 'running').length);
+  page.evaluate(
+    () => document.getAnimations().filter((each) => each.playState === 'running').length,
+  );
 
 /** Real touch events, which the browser may take for scrolling and the tabs for a swipe. */
 async function dragFromChart(page: Page, by: { x: number; y: number }) {
@@ -30,14 +32,26 @@ test.describe('a boiler with a past', () => {
   test('fits the first screen of a phone, and charts every period', async ({ page, boiler: _ }) => {
     // What a phone's status bar and home bar leave of 844.
     await page.setViewportSize({ width: 390, height: 844 - 47 - 21 });
-    await expect(page.getByRole('button', { name: /^Flue: .*(Rising|Steady|Falling)/ })).toBeVisible();
-    for (const name of ['Mode', 'Boiler water', 'Hot water', 'Room', 'Burner power', 'Fan', 'Mixer']) {
+    await expect(
+      page.getByRole('button', { name: /^Flue: .*(Rising|Steady|Falling)/ }),
+    ).toBeVisible();
+    for (const name of [
+      'Mode',
+      'Boiler water',
+      'Hot water',
+      'Room',
+      'Burner power',
+      'Fan',
+      'Mixer',
+    ]) {
       const value = page.getByLabel(new RegExp(`^${name}:`)).filter({ visible: true });
       await expect(value).toBeInViewport({ ratio: 1 });
     }
 
     await page.getByRole('button', { name: /^Outdoor:/ }).click();
-    await expect(page.getByRole('slider', { name: 'Outdoor history' })).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('slider', { name: 'Outdoor history' })).toBeInViewport({
+      ratio: 1,
+    });
     for (const name of ['1 hour', '24 hours', '7 days', '30 days']) {
       await page.getByRole('radio', { name }).click();
       await expect.poll(() => curveStrokes(page)).toBe(1);
@@ -46,7 +60,10 @@ test.describe('a boiler with a past', () => {
     await expectAccessible(page);
   });
 
-  test('is read by finger and by keyboard, and the page still scrolls', async ({ page, boiler: _ }) => {
+  test('is read by finger and by keyboard, and the page still scrolls', async ({
+    page,
+    boiler: _,
+  }) => {
     const readout = page.getByText(/° at (\w+ )?\d\d:\d\d$/);
     const chart = page.getByRole('slider', { name: 'Boiler water history' });
     await page.getByRole('button', { name: /^Boiler water:/ }).click();
@@ -81,7 +98,9 @@ test.describe('a boiler with a past', () => {
 
 test('an outage is drawn as a break, then filled', async ({ page, standIn, api, boiler }) => {
   await api('PATCH', `/devices/${boiler.id}`, { reportIntervalS: 10 });
-  await expect.poll(() => api('GET', `/devices/${boiler.id}`)).toMatchObject({ reportIntervalS: 10 });
+  await expect
+    .poll(() => api('GET', `/devices/${boiler.id}`))
+    .toMatchObject({ reportIntervalS: 10 });
   await page.getByRole('radio', { name: '1 hour' }).click();
   await expect.poll(() => curveStrokes(page)).toBe(1);
 
@@ -101,7 +120,12 @@ test('an outage is drawn as a break, then filled', async ({ page, standIn, api, 
   await expect.poll(() => curveStrokes(page)).toBe(1);
 });
 
-test('the flame moves only while live, and not with reduced motion', async ({ page, context, standIn, boiler: _ }) => {
+test('the flame moves only while live, and not with reduced motion', async ({
+  page,
+  context,
+  standIn,
+  boiler: _,
+}) => {
   await standIn.script({ snapshot: { mode: 'work', powerPct: 64 } });
   await expect(page.getByRole('slider')).toBeVisible();
   await expect.poll(() => runningAnimations(page)).toBe(1);
@@ -112,6 +136,8 @@ test('the flame moves only while live, and not with reduced motion', async ({ pa
   await context.setOffline(false);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.reload();
-  await expect(page.getByRole('button', { name: 'Burner power: 64 percent', exact: true })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Burner power: 64 percent', exact: true }),
+  ).toBeVisible();
   await expect.poll(() => runningAnimations(page)).toBe(0);
 });

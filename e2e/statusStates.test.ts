@@ -54,7 +54,10 @@ async function inspectWithItsCard(page: Page, state: string, shown: string | Reg
   await page.getByRole('button', { name: 'Back' }).click();
   await inspect(page, `list-${state}`, 'Add controller');
   await expectAccessible(page);
-  await page.getByRole('button').filter({ has: page.getByRole('timer') }).click();
+  await page
+    .getByRole('button')
+    .filter({ has: page.getByRole('timer') })
+    .click();
 }
 
 for (const textScale of [1, 2]) {
@@ -81,7 +84,9 @@ for (const textScale of [1, 2]) {
       await inspectWithItsCard(page, 'missing', 'No sensor');
 
       const frozen = { mode: 'off', boilerOn: false, powerPct: 0, boilerTempC: 4.2, outputs: {} };
-      await standIn.script({ snapshot: { ...BURNING, ...frozen, outdoorTempC: -25, activeSetC: null } });
+      await standIn.script({
+        snapshot: { ...BURNING, ...frozen, outdoorTempC: -25, activeSetC: null },
+      });
       await inspect(page, 'frost', 'Frost risk');
 
       await standIn.script({ snapshot: { ...BURNING, ...EXTREME, boilerOn: true } });
@@ -107,7 +112,9 @@ for (const textScale of [1, 2]) {
       const lastSeenAt = new Date(Date.now() - 28 * 60_000).toISOString();
       const snapshot = await api<object>('GET', `${device}/status`);
       async function reopenWith(changes: object, status: Parameters<Page['route']>[1]) {
-        await page.route('/devices', (route) => route.fulfill({ json: [{ ...boiler, ...changes }] }));
+        await page.route('/devices', (route) =>
+          route.fulfill({ json: [{ ...boiler, ...changes }] }),
+        );
         await page.route(`${device}/status`, status);
         await page.reload();
       }

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { HistoryCard } from '../components/history/HistoryCard';
 import { InlineError } from '../components/InlineError';
 import { OfflineBanner } from '../components/OfflineBanner';
+import { TargetCard } from '../components/schedule/TargetCard';
 import { ActiveAlarms } from '../components/status/ActiveAlarms';
 import { HeatPath } from '../components/status/HeatPath';
 import { Hints } from '../components/status/Hints';
@@ -58,6 +59,7 @@ function Readings({ scrollTo, ...part }: PartProps & { scrollTo: (y: number) => 
         <ActiveAlarms {...part} />
         <LeadCard onChart={onChart} {...part} />
         <Hints {...part} />
+        <TargetCard deviceId={part.deviceId} />
         <MainTemperatures onChart={onChart} {...part} />
         <HeatPath onChart={onChart} {...part} />
       </View>
