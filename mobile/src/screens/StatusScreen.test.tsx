@@ -20,7 +20,9 @@ async function openStatus(household?: Household, history?: Parameters<typeof giv
 }
 
 const report = (changes: Partial<StatusSnapshot>) =>
-  act(() => server.push('status:changed', sampleSnapshot({ at: toInstant(server.now()), ...changes })));
+  act(() =>
+    server.push('status:changed', sampleSnapshot({ at: toInstant(server.now()), ...changes })),
+  );
 
 function expectSpoken(...labels: (string | RegExp)[]) {
   for (const label of labels) expect(screen.getByLabelText(label)).toBeOnTheScreen();
@@ -31,7 +33,10 @@ function expectShown(...texts: (string | RegExp)[]) {
 
 describe('a burning boiler', () => {
   test('says that all is well, and speaks each value with its name and unit', async () => {
-    const points = pointsOver(60, (age) => ({ boilerTempC: 66.4 - age / 4, flueTempC: 142 + age * 2 }));
+    const points = pointsOver(60, (age) => ({
+      boilerTempC: 66.4 - age / 4,
+      flueTempC: 142 + age * 2,
+    }));
     await openStatus({ snapshot: { boilerSetC: 65, modeSince: minutesAgo(12) } }, { points });
 
     expectShown('No alarms', 'Heating to 70°, burner at 64%', 'of 55°', 'Setpoint 65°');
@@ -55,8 +60,17 @@ describe('a burning boiler', () => {
   });
 
   test('is shown in Fahrenheit throughout', async () => {
-    await openStatus({ user: { tempUnit: 'F' }, snapshot: { outdoorTempC: -25 } }, { points: pointsOver(5, () => ({})) });
-    expectShown('Heating to 158°, burner at 64%', '°F', '-13.0°', 'of 131°', 'Low 151.5° · High 151.5°');
+    await openStatus(
+      { user: { tempUnit: 'F' }, snapshot: { outdoorTempC: -25 } },
+      { points: pointsOver(5, () => ({})) },
+    );
+    expectShown(
+      'Heating to 158°, burner at 64%',
+      '°F',
+      '-13.0°',
+      'of 131°',
+      'Low 151.5° · High 151.5°',
+    );
     expect(screen.queryByLabelText(/Celsius/)).toBeNull();
   });
 
@@ -121,9 +135,18 @@ describe('an alarm', () => {
 
   test('arrives live, and leaves the sentence of a boiler that burns on', async () => {
     await openStatus();
-    const active = [sampleAlarm(), sampleAlarm({ id: '2', code: 3, text: 'Flue sensor fault', advice: null })];
+    const active = [
+      sampleAlarm(),
+      sampleAlarm({ id: '2', code: 3, text: 'Flue sensor fault', advice: null }),
+    ];
     act(() => server.push('alarms:changed', { deviceId: SAMPLE_DEVICE_ID, active }));
-    expectShown('2 alarms', 'Ignition failed', 'Flue sensor fault', /boiler’s manual/, /^Heating to 70°/);
+    expectShown(
+      '2 alarms',
+      'Ignition failed',
+      'Flue sensor fault',
+      /boiler’s manual/,
+      /^Heating to 70°/,
+    );
   });
 
   test('is not denied while the boiler is in its alarm mode', async () => {
@@ -149,7 +172,9 @@ describe('an alarm', () => {
 describe('stale readings', () => {
   function expectGreyedUnder(banner: string | RegExp) {
     expectShown(banner, 'Was: Work', 'Alarms unknown');
-    expect(screen.getByText('Was heating to 70°, burner at 64%')).toHaveStyle({ color: colors.secondary });
+    expect(screen.getByText('Was heating to 70°, burner at 64%')).toHaveStyle({
+      color: colors.secondary,
+    });
     expect(screen.getByText('142.0°')).toHaveStyle({ color: colors.secondary });
     expectSpoken('Feeder: Was on', 'Flue: 142 degrees Celsius, Last known');
   }
@@ -181,7 +206,8 @@ describe('stale readings', () => {
 
   test('say when the server does not answer', async () => {
     await openStatus();
-    for (const route of new Set(server.requests.map(({ route }) => route))) server.on(route, noAnswer);
+    for (const route of new Set(server.requests.map(({ route }) => route)))
+      server.on(route, noAnswer);
     server.socketBlocked = true;
     act(() => server.closeSockets());
     await pass();

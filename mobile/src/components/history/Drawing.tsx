@@ -18,7 +18,7 @@ import {
 export const TARGET_DASHES = [3, 3];
 export const alarmMarkAt = (x: number) => `M${x - 4.5} 0h9l-4.5 8Z`;
 
-/** More points than this to a dp make a solid smear of a full-width line. */
+/** A curve that turns more often than this would be a solid smear at the usual thickness. */
 const DENSE_TURNS = 120;
 
 function turnsIn({ curves }: Plot) {

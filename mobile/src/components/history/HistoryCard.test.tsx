@@ -58,7 +58,9 @@ test('breaks the curve at an outage, and joins it once the readings arrive', asy
 
 test('reads the moment under a finger, with an alarm that was raised then', async () => {
   await openHour({ points, alarms: [{ at: minutesAgo(30), code: 2, text: 'Overheated' }] });
-  act(() => fireGestureHandler(getByGestureTestId('history-scrub'), [{ x: 10 }, { x: 20 }, { x: 151 }]));
+  act(() =>
+    fireGestureHandler(getByGestureTestId('history-scrub'), [{ x: 10 }, { x: 20 }, { x: 151 }]),
+  );
   expect(screen.getByText('91.0° at 12:30')).toBeOnTheScreen();
   expect(screen.getByText('Target 70° · Alarm: Overheated')).toBeOnTheScreen();
 });

@@ -29,10 +29,10 @@ export function Extremes({ points, series, stale }: ExtremesProps) {
     });
   return (
     <View accessible role="group" aria-label={said(spokenSeries)} style={styles.lines}>
-      <Text mono variant="hint" weight="bold" color={textInk(stale, colors.soft)}>
+      <Text weight="medium" color={textInk(stale, colors.soft)} maxScale={1.6}>
         {said(seriesText)}
       </Text>
-      <Text variant="hint" color={colors.tertiary}>
+      <Text variant="hint" color={colors.tertiary} maxScale={1.6}>
         {t('status.chart.touch')}
       </Text>
     </View>
@@ -51,10 +51,10 @@ export function Readout({ time, value, detail, onClose }: ReadoutProps) {
   return (
     <Row>
       <View accessible style={[styles.lines, styles.besideButton]}>
-        <Text mono weight="bold">
+        <Text weight="bold" maxScale={1.6}>
           {`${value} ${t('status.at', { moment: time })}`}
         </Text>
-        <Text variant="hint" color={colors.soft}>
+        <Text variant="hint" color={colors.soft} maxScale={1.6}>
           {detail}
         </Text>
       </View>

@@ -80,5 +80,5 @@ export function BurnerRing({ deviceId, stale, onChart }: ChartingProps) {
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center', alignSelf: 'center' },
-  value: { marginVertical: -2 },
+  value: { marginTop: -2, marginBottom: -4 },
 });

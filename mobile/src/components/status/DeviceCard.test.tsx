@@ -5,7 +5,10 @@ import { givenHousehold, pass, renderApp } from '../../testing/renderApp';
 
 const card = () => screen.getByRole('button', { name: /Home/ });
 
-async function expectCardOf(household: Parameters<typeof givenHousehold>[0], ...texts: (string | RegExp)[]) {
+async function expectCardOf(
+  household: Parameters<typeof givenHousehold>[0],
+  ...texts: (string | RegExp)[]
+) {
   givenHousehold(household);
   await renderApp();
   for (const text of texts) expect(within(card()).getByText(text)).toBeOnTheScreen();

@@ -75,6 +75,7 @@ export const Gauge = memo(function Gauge({ reachedC, targetC, stale }: Props) {
           weight="bold"
           color={textInk(stale || targetC === null)}
           maxScale={1.8}
+          style={styles.target}
         >
           {targetC === null
             ? t('status.noTarget')
@@ -88,4 +89,5 @@ export const Gauge = memo(function Gauge({ reachedC, targetC, stale }: Props) {
 
 const styles = StyleSheet.create({
   ticks: { marginBottom: 2 },
+  target: { flexShrink: 0 },
 });

@@ -26,7 +26,13 @@ export function HeatPath(props: ChartingProps) {
 
   const chips = (side: Output[]) =>
     side.map((output) => (
-      <OutputChip key={output} output={output} running={outputs[output]} stale={stale} />
+      <OutputChip
+        key={output}
+        output={output}
+        running={outputs[output]}
+        stale={stale}
+        wide={stacked}
+      />
     ));
   const flows = (side: Output[]) => side.map((output) => outputs[output]);
   const intoTitle = <Overline>{t('status.path.into')}</Overline>;

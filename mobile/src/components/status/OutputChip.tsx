@@ -26,9 +26,11 @@ interface Props {
   /** Undefined where the boiler does not say, which is not off. */
   running: boolean | undefined;
   stale: boolean;
+  /** It has the card's whole width, so its name and state share a line. */
+  wide: boolean;
 }
 
-export const OutputChip = memo(function OutputChip({ output, running, stale }: Props) {
+export const OutputChip = memo(function OutputChip({ output, running, stale, wide }: Props) {
   const { t } = useTranslation();
   const roomy = useRoomyColumn();
   const state = running === undefined ? 'unknown' : running ? 'on' : 'off';
@@ -49,8 +51,8 @@ export const OutputChip = memo(function OutputChip({ output, running, stale }: P
         state === 'unknown' && styles.unknown,
       ]}
     >
-      {roomy && <Icon name={ICONS[output]} size={15} color={accent} />}
-      <View style={styles.words}>
+      {(roomy || wide) && <Icon name={ICONS[output]} size={15} color={accent} />}
+      <View style={[styles.words, wide && styles.oneLine]}>
         <Text variant="hint" weight="medium" color={textInk(grey)}>
           {name}
         </Text>
@@ -74,4 +76,12 @@ const styles = StyleSheet.create({
   },
   unknown: { borderStyle: 'dashed' },
   words: { flex: 1 },
+  oneLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingRight: space.md,
+    paddingVertical: space.xs,
+  },
 });

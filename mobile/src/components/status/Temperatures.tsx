@@ -11,7 +11,7 @@ import { TileCard } from './TileCard';
 import { TrendLabel } from './TrendLabel';
 import { useTemperature } from './useTemperature';
 
-const MAIN_SERIES = ['dhw', 'flue', 'outdoor', 'room'] as const;
+const MAIN_SERIES: TemperatureSeries[] = ['dhw', 'flue', 'outdoor', 'room'];
 
 function TemperatureTile({
   series,
@@ -27,6 +27,7 @@ function TemperatureTile({
       name={name}
       value={readingText(celsius, unit)}
       suffix={isMissing || targetC === null ? undefined : target}
+      snug={MAIN_SERIES.includes(series)}
       spoken={spoken}
       grey={part.stale || isMissing}
       onChart={() => onChart(series)}

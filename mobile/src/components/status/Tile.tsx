@@ -12,26 +12,34 @@ import { useRoomyColumn } from './useRoomyColumn';
 interface Props {
   name: string;
   value: string;
-  /** Small words after the value, which make the tile wider than its neighbours. */
+  /** Small words after the value. */
   suffix?: string;
+  /** As wide as its value needs, where equal shares of a row would be too tight. */
+  snug?: boolean;
   spoken: string;
   grey: boolean;
   onChart?: () => void;
   children?: ReactNode;
 }
 
-export function Tile({ name, value, suffix, spoken, grey, onChart, children }: Props) {
+export function Tile({ name, value, suffix, snug, spoken, grey, onChart, children }: Props) {
   const { t } = useTranslation();
   const { largeText } = useLayout();
   const roomy = useRoomyColumn();
-  const style = [styles.tile, suffix !== undefined && !largeText && styles.wider];
+  const style = [styles.tile, snug && !largeText ? styles.snug : styles.even];
   const face = (
     <>
       <Text variant="hint" color={colors.secondary} style={styles.name}>
         {name}
       </Text>
       <Row gap={space.xs} style={styles.value}>
-        <Text mono variant={roomy ? 'title' : 'lead'} weight="bold" color={textInk(grey)}>
+        <Text
+          mono
+          variant={roomy ? 'title' : 'lead'}
+          weight="bold"
+          color={textInk(grey)}
+          style={styles.digits}
+        >
           {value}
         </Text>
         {suffix !== undefined && (
@@ -61,8 +69,10 @@ export function Tile({ name, value, suffix, spoken, grey, onChart, children }: P
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 10, paddingHorizontal: 2 },
-  wider: { flex: 1.45 },
+  tile: { alignItems: 'center', gap: 2, paddingVertical: 10, paddingHorizontal: 2 },
+  even: { flex: 1 },
+  snug: { flexGrow: 1, flexShrink: 1 },
+  digits: { letterSpacing: -0.5 },
   name: { textAlign: 'center' },
   value: { flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'center' },
 });

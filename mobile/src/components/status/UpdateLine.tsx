@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useBoilerCalendar } from '../../hooks/useBoilerCalendar';
 import { statusStore } from '../../store/statusStore';
+import { space } from '../../theme';
 import { Button } from '../ui/Button';
 import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
@@ -20,9 +22,20 @@ export function UpdateLine({ deviceId, ...refresh }: Props) {
     (snapshot) => snapshot && momentOf(snapshot.at),
   );
   return (
-    <Row spread>
+    <Row spread style={styles.line}>
       {moment && <Note text={t('status.lastUpdate', { moment })} />}
-      <Button kind="quiet" icon="refresh-cw" label={t('status.refresh')} {...refresh} />
+      <Button
+        kind="quiet"
+        icon="refresh-cw"
+        label={t('status.refresh')}
+        style={styles.button}
+        {...refresh}
+      />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { paddingLeft: space.xl },
+  button: { marginLeft: 'auto' },
+});
