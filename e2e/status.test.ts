@@ -26,10 +26,12 @@ async function dragFromChart(page: Page, by: { x: number; y: number }) {
   await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+test.beforeEach(({ boiler }) => expect(boiler.online).toBe(true));
+
 test.describe('a boiler with a past', () => {
   test.use({ scripted: false });
 
-  test('fits the first screen of a phone, and charts every period', async ({ page, boiler: _ }) => {
+  test('fits the first screen of a phone, and charts every period', async ({ page }) => {
     // What a phone's status bar and home bar leave of 844.
     await page.setViewportSize({ width: 390, height: 844 - 47 - 21 });
     await expect(
@@ -60,10 +62,7 @@ test.describe('a boiler with a past', () => {
     await expectAccessible(page);
   });
 
-  test('is read by finger and by keyboard, and the page still scrolls', async ({
-    page,
-    boiler: _,
-  }) => {
+  test('is read by finger and by keyboard, and the page still scrolls', async ({ page }) => {
     const readout = page.getByText(/° at (\w+ )?\d\d:\d\d$/);
     const chart = page.getByRole('slider', { name: 'Boiler water history' });
     await page.getByRole('button', { name: /^Boiler water:/ }).click();
@@ -85,7 +84,7 @@ test.describe('a boiler with a past', () => {
     await expect(readout).toBeHidden();
   });
 
-  test('opens offline from a cold start, with its chart', async ({ page, context, boiler: _ }) => {
+  test('opens offline from a cold start, with its chart', async ({ page, context }) => {
     await expect(page.getByRole('slider')).toBeVisible();
     await untilInstalled(page);
     await context.setOffline(true);
@@ -124,7 +123,6 @@ test('the flame moves only while live, and not with reduced motion', async ({
   page,
   context,
   standIn,
-  boiler: _,
 }) => {
   await standIn.script({ snapshot: { mode: 'work', powerPct: 64 } });
   await expect(page.getByRole('slider')).toBeVisible();

@@ -67,7 +67,9 @@ for (const textScale of [1, 2]) {
       await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
     });
 
-    test('every mode and alarm fits', async ({ page, standIn, boiler: _ }) => {
+    test.beforeEach(({ boiler }) => expect(boiler.online).toBe(true));
+
+    test('every mode and alarm fits', async ({ page, standIn }) => {
       for (const mode of modeSchema.options) {
         const rest = mode === 'work' ? {} : { powerPct: 0, modeText: 'Feeder calibration' };
         await standIn.script({ snapshot: { ...BURNING, ...rest, mode } });

@@ -84,7 +84,7 @@ describe('a burning boiler', () => {
   test('is fetched again by a pull and by the button, and is sent nothing', async () => {
     await openStatus();
     server.on(`GET ${DEVICE}/status`, sampleSnapshot({ powerPct: 30 }));
-    act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1)!.props.onRefresh());
+    act(() => void screen.UNSAFE_getAllByType(RefreshControl).at(-1)!.props.onRefresh());
     await pass();
     expectSpoken('Burner power: 30 percent');
 
