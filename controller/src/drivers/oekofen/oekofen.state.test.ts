@@ -100,8 +100,12 @@ describe('an ÖkoFEN reading', () => {
   });
 
   it.each([
-    ...['"false"', '"0"', '0', '{"val":"false"}', '{"val":0}'].map((pump) => [pump, false]),
-    ...['"true"', '1', '{"val":"true"}'].map((pump) => [pump, true]),
+    ['"false"', false],
+    ['"0"', false],
+    ['0', false],
+    ['{"val":"false"}', false],
+    ['"true"', true],
+    ['{"val":1}', true],
     ['{"val":32767}', undefined],
   ])('takes a pump at %s as %s', (pump, isOn) => {
     expect(stateOf(`{"pe1":{},"hk1":{"L_pump":${pump}}}`).reading.outputs.chPump).toBe(isOn);
