@@ -1,10 +1,12 @@
 import { Command } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
 import { describeFailure } from './failure.ts';
+import { backupVerb } from './verbs/backup.verb.ts';
 import { demoVerb } from './verbs/demo.verb.ts';
 import { gatewayVerb } from './verbs/gateway.verb.ts';
 import { householdVerb } from './verbs/household.verb.ts';
 import { probeVerb } from './verbs/probe.verb.ts';
+import { restoreVerb } from './verbs/restore.verb.ts';
 import { serveVerb } from './verbs/serve.verb.ts';
 
 // A verb imports the server or the controller inside its action, so that the others start quickly.
@@ -16,7 +18,9 @@ const program = new Command('boiler-monitor')
   .addCommand(serveVerb)
   .addCommand(gatewayVerb)
   .addCommand(householdVerb)
-  .addCommand(probeVerb);
+  .addCommand(probeVerb)
+  .addCommand(backupVerb)
+  .addCommand(restoreVerb);
 
 try {
   await program.parseAsync();

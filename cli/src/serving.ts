@@ -25,6 +25,7 @@ export interface ServerFlags {
   mailFrom?: string;
   openSignUp?: boolean;
   trustProxy?: string;
+  metricsToken?: string;
   logLevel: string;
 }
 
@@ -49,6 +50,11 @@ export const withServerOptions = (verb: Command) =>
         '--trust-proxy <addresses>',
         'the proxies whose X-Forwarded-For is believed, such as 127.0.0.1',
       ).env('TRUST_PROXY'),
+    )
+    .addOption(
+      new Option('--metrics-token <secret>', 'serve /metrics to whoever sends this').env(
+        'METRICS_TOKEN',
+      ),
     )
     .addOption(
       new Option('--log-level <level>', 'the least that the server logs')

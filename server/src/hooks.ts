@@ -3,6 +3,7 @@ import type { Report } from '@boiler/shared/contract/link';
 import type { StatusSnapshot } from '@boiler/shared/contract/status';
 import type { Work } from './db/transact.ts';
 import type { DeviceRow } from './devices/devices.tables.ts';
+import type { KeptReading } from './journal/entry.ts';
 
 /** What one device added to a batch. */
 export interface DeviceReports {
@@ -18,6 +19,12 @@ export interface DeviceReports {
   after: StatusSnapshot | null;
   /** Alarms first heard of now, without those imported from the boiler's old log. */
   raisedAlarms: Alarm[];
+}
+
+export interface DeviceReadings {
+  device: DeviceRow;
+  /** Oldest first, and never empty. They may be older than those of an earlier call. */
+  readings: KeptReading[];
 }
 
 type Listener<Fact> = (work: Work, fact: Fact) => Promise<void>;
@@ -39,5 +46,7 @@ class Hook<Fact> {
 export class Hooks {
   /** The hot path: a few statements a batch, and no read for each report. */
   readonly reportsStored = new Hook<DeviceReports[]>();
+  /** Off the hot path: each stored report comes here once, soon after or before anyone asks. */
+  readonly readingsDigested = new Hook<DeviceReadings>();
   readonly deviceChanged = new Hook<{ before: DeviceRow; after: DeviceRow }>();
 }

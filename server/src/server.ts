@@ -7,13 +7,17 @@ import { findCaller } from './accounts/signIns.service.ts';
 import type { Context } from './context.ts';
 import { openDatabase, type DatabaseLocation } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
+import { registerHistory } from './history/history.routes.ts';
 import { Hooks } from './hooks.ts';
 import { createApp } from './http/app.ts';
 import type { App, Authenticate } from './http/http.types.ts';
 import { Jobs } from './jobs.ts';
+import { registerDigestion } from './journal/digestion.ts';
 import { createLog } from './log.ts';
 import { openMailer, type MailOptions } from './mail/mailer.ts';
 import { registerNotifications } from './notifications/notifications.ts';
+import { backUp } from './operations/backup.ts';
+import { registerPellets } from './pellets/pellets.routes.ts';
 import { registerSharing } from './sharing/sharing.routes.ts';
 import { Signals } from './signals.ts';
 
@@ -41,6 +45,8 @@ export interface ServerOptions extends DatabaseLocation, MailOptions {
   openSignUp?: boolean;
   /** Private addresses and ranges to which pushes may go, for a push service of one's own. */
   pushNetworks?: string[];
+  /** Turns `/metrics` on, for whoever sends it as the bearer token. */
+  metricsToken?: string;
   standIn?: StandIn;
 }
 
@@ -55,7 +61,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { host, port, dataDir, clock = systemClock } = options;
   const log = createLog(options.logLevel ?? 'info');
   const database = await openDatabase(options);
-  await migrate(database, () => Promise.resolve());
+  await migrate(database, () => backUp(options, clock.now(), { label: 'before-upgrade' }));
 
   // It listens first, because sign-in must know the public address, which may name a free port.
   const server = createServer().listen(port, host);
@@ -76,10 +82,17 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const authenticate: Authenticate = (accessToken) => findCaller(context.db, accessToken);
   const app = await createApp(context, { server, authenticate, trustProxy: options.trustProxy });
+  if (options.metricsToken) {
+    const { registerMetrics } = await import('./operations/metrics.ts');
+    registerMetrics(app, context, options.metricsToken);
+  }
   const accounts = await registerAccounts(app, context, {
     openSignUp: options.openSignUp ?? options.standIn !== undefined,
     demoEmail: options.standIn?.demoEmail,
   });
+  registerDigestion(app, context);
+  registerHistory(app, context);
+  registerPellets(app, context);
   registerSharing(app, context);
   await registerNotifications(app, context, options.pushNetworks ?? []);
   options.standIn?.addRoutes(app, context, accounts);

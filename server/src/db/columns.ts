@@ -1,8 +1,9 @@
-import type {
-  ColumnBuilderCallback,
-  ColumnDataType,
-  ColumnDefinitionBuilder,
-  Kysely,
+import {
+  sql,
+  type ColumnBuilderCallback,
+  type ColumnDataType,
+  type ColumnDefinitionBuilder,
+  type Kysely,
 } from 'kysely';
 import type { Engine } from './database.ts';
 
@@ -35,3 +36,6 @@ export const countedKey = (engine: Engine): [ColumnDataType, ColumnBuilderCallba
   engine === 'postgres'
     ? ['bigserial', (column) => column.primaryKey()]
     : ['integer', (column) => column.primaryKey().autoIncrement()];
+
+/** For a table's `modifyEnd`: SQLite then keeps its rows together by key, for reads of long ranges. */
+export const inKeyOrder = (engine: Engine) => sql.raw(engine === 'sqlite' ? 'without rowid' : '');

@@ -1,6 +1,9 @@
 import { PostgresDialect, type Dialect } from 'kysely';
 import pg from 'pg';
 
+/** How `restore` knows that a server is connected. */
+export const APPLICATION_NAME = 'boiler-monitor';
+
 /** Shorter than the 15 s that the app waits for an answer. */
 const CONNECT_TIMEOUT_MS = 10_000;
 /** Frees the devices that a frozen or cut-off server had locked. */
@@ -12,6 +15,7 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 export const connectionSettings = (connectionString: string): pg.ClientConfig => ({
   connectionString,
+  application_name: APPLICATION_NAME,
   connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   keepAlive: true,

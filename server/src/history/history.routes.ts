@@ -1,0 +1,54 @@
+import { DAY_MS } from '@boiler/shared/clock';
+import {
+  dayFiguresSchema,
+  historyQuerySchema,
+  historySchema,
+  type HistoryQuery,
+} from '@boiler/shared/contract/history';
+import type { Period } from '@boiler/shared/status/timeline';
+import type { Context } from '../context.ts';
+import { deviceFor, deviceParamsSchema } from '../devices/access.ts';
+import { ApiError } from '../http/apiError.ts';
+import type { App } from '../http/http.types.ts';
+import { historyOf, todayOf } from './history.service.ts';
+import { recordHistory } from './recording.ts';
+
+function periodOf(query: HistoryQuery, now: number): Period {
+  const to = query.to ? Date.parse(query.to) : now;
+  const from = query.from ? Date.parse(query.from) : to - DAY_MS;
+  if (query.to && from > to) throw new ApiError('invalid', 'from: Must not be after to');
+  // Nothing is stored beyond now, and a shorter period is drawn in finer detail.
+  return { from, to: Math.min(to, now) };
+}
+
+export function registerHistory(app: App, context: Context): void {
+  context.hooks.readingsDigested.add(recordHistory);
+
+  app.get(
+    '/devices/:id/history',
+    {
+      schema: {
+        summary: 'Readings over a period, thinned to at most 500 points',
+        params: deviceParamsSchema,
+        querystring: historyQuerySchema,
+        response: { 200: historySchema },
+      },
+    },
+    async (request) => {
+      const device = await deviceFor(context.db, request, 'view');
+      return historyOf(context, device, periodOf(request.query, context.clock.now()));
+    },
+  );
+
+  app.get(
+    '/devices/:id/today',
+    {
+      schema: {
+        summary: 'Burner hours, ignitions and average power since midnight',
+        params: deviceParamsSchema,
+        response: { 200: dayFiguresSchema },
+      },
+    },
+    async (request) => todayOf(context, await deviceFor(context.db, request, 'view')),
+  );
+}
