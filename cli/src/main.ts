@@ -3,6 +3,7 @@ import manifest from '../../package.json' with { type: 'json' };
 import { describeFailure } from './failure.ts';
 import { backupVerb } from './verbs/backup.verb.ts';
 import { demoVerb } from './verbs/demo.verb.ts';
+import { doctorVerb } from './verbs/doctor.verb.ts';
 import { gatewayVerb } from './verbs/gateway.verb.ts';
 import { householdVerb } from './verbs/household.verb.ts';
 import { probeVerb } from './verbs/probe.verb.ts';
@@ -19,6 +20,7 @@ const program = new Command('boiler-monitor')
   .addCommand(gatewayVerb)
   .addCommand(householdVerb)
   .addCommand(probeVerb)
+  .addCommand(doctorVerb)
   .addCommand(backupVerb)
   .addCommand(restoreVerb);
 

@@ -12,6 +12,8 @@ export interface Mail {
 
 export interface Mailer {
   send(mail: Mail): Promise<void>;
+  /** Connects and logs in, and sends nothing. */
+  verify(): Promise<unknown>;
 }
 
 export interface MailOptions {
@@ -51,5 +53,6 @@ export async function openMailer(
     async send(mail) {
       await transport.sendMail({ ...mail, from, headers: { 'Auto-Submitted': 'auto-generated' } });
     },
+    verify: () => transport.verify(),
   };
 }
