@@ -6,6 +6,7 @@ import {
   type BoilerDescription,
   type CloudFrame,
   type Hello,
+  type Pairing,
   type Report,
 } from '@boiler/shared/contract/link';
 import { serialOf } from '@boiler/shared/rules/serial';
@@ -23,6 +24,8 @@ import { openSaved } from './saved/saved.store.ts';
 import { TrustedTime } from './time/trustedTime.ts';
 
 const ASK_SYSTEM_CLOCK_EVERY_MS = 30 * SECOND_MS;
+/** Whoever started it is still standing by, and this start turns out to be an unpaired one. */
+const JUST_STARTED_MS = 30 * SECOND_MS;
 
 /** What runs beside the boiler: it wires the parts together, and speaks for them on the link. */
 export class Controller {
@@ -139,10 +142,7 @@ export class Controller {
     const { context, commands, windows } = this;
     switch (frame.type) {
       case 'link:welcome':
-        context.saved.update({ resetPending: false });
-        adoptPairing(context, frame.payload.pairing);
-        context.events.emit('linked');
-        return this.inBackground(this.routine.report().then(() => commands.repeatAnswers()));
+        return this.welcomed(frame.payload.pairing);
       case 'pairing:completed':
         return adoptPairing(context, frame.payload);
       case 'pairing:ended':
@@ -159,6 +159,16 @@ export class Controller {
       case 'link:heartbeat':
         return;
     }
+  }
+
+  private welcomed(pairing: Pairing | null): void {
+    const { saved, events, time } = this.context;
+    const wasRemovedBeforeStart = this.isPaired && !pairing && time.uptimeMs() < JUST_STARTED_MS;
+    saved.update({ resetPending: false });
+    adoptPairing(this.context, pairing);
+    if (wasRemovedBeforeStart) this.windows.open();
+    events.emit('linked');
+    this.inBackground(this.routine.report().then(() => this.commands.repeatAnswers()));
   }
 
   private hello(): Hello {

@@ -106,9 +106,9 @@ export class Heating {
     program = this.context.saved.value.program,
     baseC = this.baseOf(state, circuit),
   ): Goal | null {
-    const { time } = this.context;
+    const { time, saved } = this.context;
     if (baseC === null) return null;
-    if (this.stopping || !time.isConfirmed) return baseGoal(baseC);
+    if (this.stopping || !time.isConfirmed || !saved.value.pairing) return baseGoal(baseC);
     const timeZone = timeZoneOf(this.context);
     return goalOf(program, state, { circuit, baseC, timeZone }, time.now());
   }

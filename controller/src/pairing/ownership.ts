@@ -12,7 +12,7 @@ export function adoptPairing({ saved, events }: ControllerContext, pairing: Pair
     events.emit('unpaired');
   }
   if (pairing) {
-    saved.update({ pairing });
+    saved.update({ ...unownedState(), pairing });
     events.emit('paired', pairing);
   }
 }

@@ -68,10 +68,18 @@ describe('the window', () => {
     await eventually(() => expect(cloud.state.boilerSetC).toBe(65));
     expect(rig.controller.windows.current).toBeNull();
 
-    await passOffline(0);
+    await passOffline(60_000);
     expect(cloud.hello.held).toMatchObject(PAIRING);
     await passOffline(0);
     expect(cloud.hello).toMatchObject({ held: null, window: null });
+  });
+
+  test('opens for a start that learns of a removal', async () => {
+    const { rig, cloud } = await setUpPaired();
+    await rig.stop();
+    cloud.pairing = null;
+    await rig.start();
+    await eventually(() => expect(cloud.all('pairing:opened')).toHaveLength(1));
   });
 });
 
