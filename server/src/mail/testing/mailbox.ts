@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { onTestFinished } from 'vitest';
 
 const { SMTPServer } = createRequire(import.meta.url)('smtp-server');
 
@@ -17,9 +16,9 @@ function decodeQuotedPrintable(body: string) {
   return Buffer.from(bytes, 'latin1').toString();
 }
 
-/** A real SMTP server on loopback that keeps what it is given until the test ends. */
+/** A real SMTP server on loopback that keeps what it is given. */
 export async function openMailbox() {
-  const mailbox = { url: '', refusing: false, refusals: 0, mails: [] as ReceivedMail[] };
+  const mailbox = { refusing: false, refusals: 0, mails: [] as ReceivedMail[] };
 
   async function receive(stream: any, session: any) {
     const message = Buffer.concat(await stream.toArray()).toString();
@@ -46,8 +45,11 @@ export async function openMailbox() {
   // A server that a test kills leaves its connection half-way.
   smtp.on('error', () => {});
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
 
-  mailbox.url = `smtp://127.0.0.1:${smtp.server.address().port}`;
-  return mailbox;
+  return Object.assign(mailbox, {
+    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    close: () => new Promise<void>((resolve) => smtp.close(resolve)),
+  });
 }
+
+export const linkIn = ({ text }: ReceivedMail) => /http\S+/.exec(text)![0];

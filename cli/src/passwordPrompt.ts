@@ -1,0 +1,34 @@
+import { createInterface } from 'node:readline';
+import { Writable } from 'node:stream';
+
+/** Asks twice at a terminal without showing what is typed. From a pipe it takes the first line. */
+export async function readPassword(): Promise<string> {
+  const terminal = process.stdin.isTTY === true;
+  const nowhere = new Writable({ write: (_chunk, _encoding, done) => done() });
+  // With a history, the Up key would repeat a typing mistake at the second prompt.
+  const reader = createInterface({
+    input: process.stdin,
+    output: nowhere,
+    terminal,
+    historySize: 0,
+  });
+  const lines = reader[Symbol.asyncIterator]();
+
+  async function ask(prompt: string): Promise<string> {
+    if (terminal) process.stderr.write(prompt);
+    const line = await lines.next();
+    if (terminal) process.stderr.write('\n');
+    if (line.done) throw new Error('No password was given. Type it, or pipe it in.');
+    return line.value;
+  }
+
+  try {
+    const password = await ask('Password: ');
+    if (terminal && (await ask('Once more: ')) !== password) {
+      throw new Error('The two passwords differ. Nothing was changed.');
+    }
+    return password;
+  } finally {
+    reader.close();
+  }
+}
