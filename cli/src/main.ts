@@ -9,6 +9,7 @@ import { householdVerb } from './verbs/household.verb.ts';
 import { probeVerb } from './verbs/probe.verb.ts';
 import { restoreVerb } from './verbs/restore.verb.ts';
 import { serveVerb } from './verbs/serve.verb.ts';
+import { userVerb } from './verbs/user.verb.ts';
 
 // A verb imports the server or the controller inside its action, so that the others start quickly.
 const program = new Command('boiler-monitor')
@@ -20,6 +21,7 @@ const program = new Command('boiler-monitor')
   .addCommand(gatewayVerb)
   .addCommand(householdVerb)
   .addCommand(probeVerb)
+  .addCommand(userVerb)
   .addCommand(doctorVerb)
   .addCommand(backupVerb)
   .addCommand(restoreVerb);

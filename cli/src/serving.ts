@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { RunningServer } from '@boiler/server/server';
-import { Option, type Command } from 'commander';
+import { InvalidArgumentError, Option, type Command } from 'commander';
+import { z } from 'zod';
 import {
   databaseUrlOption,
   dataDirOption,
@@ -24,9 +25,18 @@ export interface ServerFlags {
   smtpUrl?: string;
   mailFrom?: string;
   openSignUp?: boolean;
+  pushNetworks?: string[];
   trustProxy?: string;
   metricsToken?: string;
   logLevel: string;
+}
+
+const networksSchema = z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]));
+
+function parseNetworks(text: string): string[] {
+  const networks = text.split(/[\s,]+/).filter(Boolean);
+  if (networksSchema.safeParse(networks).success) return networks;
+  throw new InvalidArgumentError('List addresses or ranges, such as 192.168.1.20,10.0.0.0/24.');
 }
 
 /** The options of every verb that runs a real server. */
@@ -44,6 +54,11 @@ export const withServerOptions = (verb: Command) =>
         .env('OPEN_SIGN_UP')
         .preset('yes')
         .argParser(parseYesOrNo),
+    )
+    .addOption(
+      new Option('--push-networks <addresses>', 'private addresses of a push service of your own')
+        .env('PUSH_NETWORKS')
+        .argParser(parseNetworks),
     )
     .addOption(
       new Option(
