@@ -1,7 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAppBuildGradle } from 'expo/config-plugins';
 import { version } from '../package.json';
 
-const { APP_ID = 'org.boilermonitoring.app', SERVER_URL, SENTRY_DSN } = process.env;
+const { APP_ID = 'org.boilermonitoring.app', SERVER_URL, SENTRY_DSN = '' } = process.env;
 
 const PAGE_COLOR = '#0F172A';
 
@@ -11,18 +12,22 @@ const config: ExpoConfig = {
   version,
   scheme: 'boilermonitoring',
   userInterfaceStyle: 'dark',
+  icon: './assets/icon.png',
   backgroundColor: PAGE_COLOR,
   extra: { serverUrl: SERVER_URL, sentryDsn: SENTRY_DSN },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     infoPlist: {
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription: 'Used to send your Wi-Fi details to the boiler controller.',
     },
   },
   android: {
     package: APP_ID,
     allowBackup: false,
+    // The hotspot is joined and left by the app itself.
+    permissions: ['CHANGE_NETWORK_STATE', 'CHANGE_WIFI_STATE'],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -46,7 +51,21 @@ const config: ExpoConfig = {
       },
     ],
     'react-native-wifi-reborn',
+    'expo-background-task',
+    // The controller's hotspot speaks plain HTTP. The app refuses it for any server on the internet.
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    // It uploads source maps to the project that SENTRY_ORG and SENTRY_PROJECT name.
+    ...(SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
   ],
 };
 
-export default config;
+/** expo-unified-push would bring along a distributor that works through Google's push service. */
+const WITHOUT_GOOGLE_PUSH =
+  "configurations.all { exclude group: 'org.unifiedpush.android', module: 'embedded-fcm-distributor' }";
+
+export default withAppBuildGradle(config, (gradle) => {
+  if (!gradle.modResults.contents.includes(WITHOUT_GOOGLE_PUSH)) {
+    gradle.modResults.contents += `\n${WITHOUT_GOOGLE_PUSH}\n`;
+  }
+  return gradle;
+});

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, relative, sep } from 'node:path';
 import { build } from 'esbuild';
 import { run } from './run.ts';
 
 const NOT_SHIPPED = /\.test\.tsx?$|[\\/]testing[\\/]/;
+const NOT_KEPT_OFFLINE = /(sentry[^\\/]*|service-worker\.js|metadata\.json)$/;
 
 const filesIn = (path: string): string[] =>
   statSync(path).isDirectory()
@@ -13,7 +14,7 @@ const filesIn = (path: string): string[] =>
 
 /** Builds one part, unless it was last built from the same sources. */
 async function buildIfChanged(part: string, sources: string[], task: () => unknown) {
-  const hash = createHash('sha256');
+  const hash = createHash('sha256').update(process.env.SENTRY_DSN ?? '');
   const paths = ['package-lock.json', 'scripts', 'shared/src', ...sources].filter(existsSync);
   for (const file of paths.flatMap(filesIn)) {
     if (!NOT_SHIPPED.test(file)) hash.update(file).update(readFileSync(file));
@@ -45,7 +46,22 @@ const bundleExecutable = () =>
     },
   });
 
-const exportWebApp = () => run('expo export --platform web --output-dir ../dist/web', 'mobile');
+/** Tells the service worker which files make up the app. Crash reports need a network anyway. */
+function listAppFiles(folder: string) {
+  const files = filesIn(folder).filter((file) => !NOT_KEPT_OFFLINE.test(file));
+  const hash = createHash('sha256');
+  for (const file of files) hash.update(readFileSync(file));
+  const app = {
+    version: hash.digest('hex').slice(0, 16),
+    files: files.map((file) => `/${relative(folder, file).replaceAll(sep, '/')}`),
+  };
+  writeFileSync(join(folder, 'app-files.js'), `self.APP = ${JSON.stringify(app)};\n`);
+}
+
+function exportWebApp() {
+  run('expo export --platform web --output-dir ../dist/web', 'mobile');
+  listAppFiles('dist/web');
+}
 
 mkdirSync('dist', { recursive: true });
 const [only] = process.argv.slice(2);

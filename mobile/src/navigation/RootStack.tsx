@@ -1,10 +1,19 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { DeviceListScreen } from '../screens/DeviceListScreen';
+import { PairingScreen } from '../screens/PairingScreen';
+import { WifiSetupScreen } from '../screens/WifiSetupScreen';
 import { stayConnected } from '../store/connectionStore';
+import { boilerWanted } from '../store/inboxStore';
+import { startNotifications } from '../store/notificationStore';
 import { colors } from '../theme';
 import type { RootRoutes } from '../types/navigation.types';
+import { cancelAll } from '../utils/signal';
 import { DeviceTabs } from './DeviceTabs';
 import { linking } from './linking';
 
@@ -17,12 +26,30 @@ const THEME = {
 
 /** Everything behind Sign-in. */
 export function RootStack() {
+  const navigation = useNavigationContainerRef<RootRoutes>();
+  const [ready, setReady] = useState(false);
   useEffect(() => stayConnected(), []);
 
+  // The notification that started the app can be opened only once there is a navigator.
+  useEffect(() => {
+    if (!ready) return;
+    const open = (deviceId: string) =>
+      navigation.navigate('Device', { deviceId, screen: 'Status' });
+    return cancelAll(boilerWanted.on(open), startNotifications());
+  }, [navigation, ready]);
+
   return (
-    <NavigationContainer theme={THEME} linking={linking} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setReady(true)}
+      theme={THEME}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="DeviceList" component={DeviceListScreen} />
+        <Stack.Screen name="Pairing" component={PairingScreen} />
+        <Stack.Screen name="WifiSetup" component={WifiSetupScreen} />
         <Stack.Screen name="Device" component={DeviceTabs} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { InlineError } from '../components/InlineError';
+import { NotificationInvite } from '../components/NotificationInvite';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { DeviceCard } from '../components/status/DeviceCard';
 import { Button } from '../components/ui/Button';
@@ -63,6 +64,7 @@ export function DeviceListScreen({ navigation }: ScreenProps<'DeviceList'>) {
           onPress={() => navigation.navigate('Device', { deviceId: id, screen: 'Status' })}
         />
       ))}
+      {devices && devices.length > 0 && <NotificationInvite />}
     </Page>
   );
 }

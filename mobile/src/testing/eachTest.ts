@@ -3,6 +3,7 @@ import { cleanup } from '@testing-library/react-native';
 import { cache } from '../services/cache.service';
 import { forgetting } from '../store/storeSignals';
 import { dismissToast } from '../store/toastStore';
+import { system } from './fakeNotifications';
 import { fakePhone } from './fakePhone';
 import { server } from './fakeServer';
 
@@ -12,6 +13,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   fakePhone.reset();
   server.reset();
+  system.reset();
 });
 
 afterEach(async () => {

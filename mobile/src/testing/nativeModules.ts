@@ -11,3 +11,18 @@ jest.mock('expo-secure-store', () => require('./fakePhone').secureStore);
 jest.mock('@react-native-community/netinfo', () => require('./fakePhone').netInfo);
 jest.mock('../hooks/useBundledFonts', () => ({ useBundledFonts: () => true }));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('@notifee/react-native', () => require('./fakeNotifications').notifeeModule);
+jest.mock('expo-unified-push', () => require('./fakeNotifications').unifiedPushModule);
+jest.mock('expo-task-manager', () => require('./fakeNotifications').taskManagerModule);
+jest.mock('expo-background-task', () => require('./fakeNotifications').backgroundTaskModule);
+jest.mock('expo-location', () => ({
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Europe/Warsaw' }] }));
+jest.mock('react-native-wifi-reborn', () => ({
+  connectToProtectedWifiSSID: jest.fn(async () => {}),
+  connectionStatus: jest.fn(async () => true),
+  forceWifiUsageWithOptions: jest.fn(async () => {}),
+  isRemoveWifiNetwork: jest.fn(async () => true),
+  disconnectFromSSID: jest.fn(async () => {}),
+}));

@@ -34,6 +34,8 @@ export function storeTokens(access_token = 'access-1', refresh_token = 'refresh-
 export function givenHousehold({ user, device, snapshot, alarms = [] }: Household = {}) {
   storeTokens();
   server.on('GET /me', sampleUser(user));
+  server.on('GET /notifications', []);
+  server.on('GET /notifications/channels', { vapidPublicKey: 'server-key', mail: false });
   server.on('GET /devices', [sampleDevice(device)]);
   server.on(
     `GET ${DEVICE}/status`,

@@ -5,6 +5,8 @@ import { dayEditor } from './dayEditor';
 import { devices } from './devices';
 import { failure } from './failure';
 import { freshness } from './freshness';
+import { notifications } from './notifications';
+import { pairing } from './pairing';
 import { schedules } from './schedules';
 import { signIn } from './signIn';
 import { status } from './status';
@@ -18,6 +20,8 @@ export const catalogue = {
   devices,
   failure,
   freshness,
+  notifications,
+  pairing,
   schedules,
   signIn,
   status,

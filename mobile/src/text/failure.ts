@@ -10,4 +10,7 @@ export const failure = {
   signIn: 'Signing in did not finish. Try again.',
   insecure: 'Browsers allow signing in only over HTTPS. Open the server’s https:// address.',
   hotspot: 'The controller’s hotspot does not answer. Stand near it, and start its set-up mode.',
+  hotspotInBrowser:
+    'A browser cannot join the controller’s hotspot. Use the phone app for this step.',
+  locationOff: 'Turn on Location. A phone joins Wi-Fi for an app only while it is on.',
 } as const;

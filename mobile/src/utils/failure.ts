@@ -1,17 +1,10 @@
 import type { ErrorCode } from '@boiler/shared/contract/error';
 import type { WifiSetupErrorCode } from '@boiler/shared/contract/wifiSetup';
 import { t } from 'i18next';
+import type { failure as failureTexts } from '../text/failure';
 
-/** Failures that the app finds by itself, and so has to put into words. */
-type OwnFailureKind =
-  | 'offline'
-  | 'unreachable'
-  | 'timeout'
-  | 'unreadable'
-  | 'notSent'
-  | 'signIn'
-  | 'insecure'
-  | 'hotspot';
+/** Failures that the app has its own words for. */
+type OwnFailureKind = keyof typeof failureTexts;
 export type FailureKind = OwnFailureKind | ErrorCode | WifiSetupErrorCode;
 
 /** Something that can go wrong in ordinary use. Its `message` is fit to show. */
@@ -29,10 +22,8 @@ export class Failure extends Error {
   }
 }
 
-export const ownFailure = (
-  kind: OwnFailureKind | 'unauthorized' | 'forbidden' | 'internal',
-  cause?: unknown,
-) => new Failure(kind, t(`failure.${kind}`), cause);
+export const ownFailure = (kind: OwnFailureKind, cause?: unknown) =>
+  new Failure(kind, t(`failure.${kind}`), cause);
 
 /** For `catch`. Anything but a Failure is a bug, and is thrown on so that it gets reported. */
 export function asFailure(error: unknown): Failure {

@@ -1,0 +1,100 @@
+import { hotspotName } from '@boiler/shared/contract/wifiSetup';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useBusy } from '../../hooks/useBusy';
+import { useWifiSetup } from '../../hooks/useWifiSetup';
+import { InlineError } from '../InlineError';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { FormField } from '../ui/FormField';
+import { IconButton } from '../ui/IconButton';
+import { Page } from '../ui/Page';
+import { NetworkList } from './NetworkList';
+import { StepIntro } from './StepIntro';
+
+interface Props {
+  header: ReactNode;
+  serial: string;
+  /** Empty where set-up is run again, and the controller shows a new one. */
+  code: string;
+  onSent: (code: string) => void;
+  onSkip?: () => void;
+}
+
+export function WifiStep({ header, serial, code, onSent, onSkip }: Props) {
+  const { t } = useTranslation();
+  const { form, networks, failure, next } = useWifiSetup(serial, code, onSent);
+  const { control, formState } = form;
+  const ssid = useWatch({ control, name: 'ssid' });
+  const action = useBusy(next);
+  const [passwordShown, setPasswordShown] = useState(false);
+  const [asksForCode, setAsksForCode] = useState(code === '');
+  if (formState.errors.code && !asksForCode) setAsksForCode(true);
+  const searched = networks !== undefined;
+  const hotspot = hotspotName(serial);
+  const intro = t(onSkip ? 'pairing.wifi.intro' : 'pairing.wifi.introAgain', { hotspot });
+
+  return (
+    <Page
+      header={header}
+      footer={
+        <>
+          <Button label={t(searched ? 'pairing.wifi.submit' : 'pairing.wifi.find')} {...action} />
+          {onSkip && <Button kind="quiet" label={t('pairing.wifi.skip')} onPress={onSkip} />}
+        </>
+      }
+    >
+      <StepIntro heading={t('pairing.wifi.heading')} text={searched ? undefined : intro} />
+      {asksForCode && (
+        <FormField
+          control={control}
+          name="code"
+          label={t('pairing.identify.code')}
+          hint={t('pairing.identify.codeHint')}
+          inputMode="numeric"
+        />
+      )}
+      {networks === null && (
+        <Banner
+          tone="warning"
+          icon="map-pin"
+          title={t('pairing.wifi.denied')}
+          detail={t('pairing.wifi.deniedHint', { hotspot })}
+        />
+      )}
+      {networks && (
+        <NetworkList
+          networks={networks}
+          chosen={ssid}
+          onChoose={(network) => {
+            form.setValue('ssid', network.ssid, { shouldValidate: true });
+            if (network.secured) form.setFocus('password');
+          }}
+        />
+      )}
+      {searched && (
+        <>
+          <FormField control={control} name="ssid" label={t('pairing.wifi.name')} />
+          <FormField
+            control={control}
+            name="password"
+            label={t('pairing.wifi.password')}
+            hint={t('pairing.wifi.passwordHint')}
+            secureTextEntry={!passwordShown}
+            autoComplete="off"
+            onSubmitEditing={action.onPress}
+            after={
+              <IconButton
+                icon={passwordShown ? 'eye-off' : 'eye'}
+                label={t(passwordShown ? 'pairing.wifi.hidePassword' : 'pairing.wifi.showPassword')}
+                onPress={() => setPasswordShown(!passwordShown)}
+              />
+            }
+          />
+        </>
+      )}
+      <InlineError failure={failure} onRetry={next} />
+    </Page>
+  );
+}

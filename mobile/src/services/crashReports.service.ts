@@ -1,0 +1,9 @@
+import { buildConfig } from './config.service';
+
+/** Without a DSN, Sentry's code never runs, and a browser never downloads it. */
+export async function startCrashReports() {
+  const { sentryDsn, version } = buildConfig;
+  if (!sentryDsn) return;
+  const { startSentry } = await import('./sentry.service');
+  startSentry(sentryDsn, version);
+}

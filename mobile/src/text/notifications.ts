@@ -1,0 +1,8 @@
+export const notifications = {
+  channel: 'Alarms and warnings',
+  toast: '{{title}}. {{body}}',
+  open: 'Open',
+  invite: 'Hear of alarms at once',
+  inviteHint: 'Allow notifications for alarms, low pellets and a boiler that falls silent.',
+  allow: 'Allow notifications',
+} as const;
