@@ -14,7 +14,7 @@ export interface DeviceReports {
   device: DeviceRow;
   /** In order of arrival, backlog included. Never empty, and never one that was stored before. */
   reports: Report[];
-  /** The live status before and after these reports: one object if they were all backlog. */
+  /** The live status before and after these reports: one object if they did not change it. */
   before: StatusSnapshot | null;
   after: StatusSnapshot | null;
   /** Alarms first heard of now, without those imported from the boiler's old log. */

@@ -10,6 +10,7 @@ export const createAlarmTables: SchemaChange = async ({ schema }) => {
     .addColumn('advice', 'text')
     .addColumn('raisedAt', 'bigint', required)
     .addColumn('clearedAt', 'bigint')
+    .addColumn('awaitsClearing', 'integer', required)
     .addColumn('resettable', 'integer', required)
     .addPrimaryKeyConstraint('alarmsKey', ['deviceId', 'id'])
     .execute();

@@ -8,6 +8,8 @@ export interface AlarmRow {
   advice: string | null;
   raisedAt: number;
   clearedAt: number | null;
+  /** It was active in a backlog and gone from the present, so `clearedAt` is only a latest time. */
+  awaitsClearing: Flag;
   resettable: Flag;
 }
 

@@ -9,7 +9,7 @@ import { lockDevice, selectMemberDevices, type MemberDevice } from './devices.qu
 /** Any text will do: an id that cannot exist is as unknown as another user's. */
 export const deviceParamsSchema = z.object({ id: z.string() });
 
-interface DeviceRequest {
+export interface DeviceRequest {
   caller: Pick<Caller, 'userId'>;
   params: { id: string };
 }

@@ -1,7 +1,8 @@
 import { toInstant } from '@boiler/shared/clock';
-import type { Device, Role } from '@boiler/shared/contract/device';
+import type { ControllerSettings, Device, Role } from '@boiler/shared/contract/device';
+import type { BoilerDescription } from '@boiler/shared/contract/link';
 import { presenceOf } from '@boiler/shared/rules/presence';
-import { fromJson } from '../db/columns.ts';
+import { fromJson, toFlag, toJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import type { Work } from '../db/transact.ts';
 import type { DeviceRow } from './devices.tables.ts';
@@ -33,10 +34,24 @@ export const lockDevice = ({ db }: Work, deviceId: string): Promise<DeviceRow | 
     .returningAll()
     .executeTakeFirst();
 
+export const findDeviceBySerial = (db: Db, serial: string) =>
+  db.selectFrom('devices').selectAll().where('serial', '=', serial).executeTakeFirst();
+
 export const controllerSettingsOf = (device: DeviceRow) => ({
   timeZone: device.timeZone,
   reportIntervalS: device.reportIntervalS,
   cloudEnabled: device.cloudEnabled === 1,
+});
+
+export const controllerColumnsOf = ({ cloudEnabled, ...others }: Partial<ControllerSettings>) => ({
+  ...others,
+  cloudEnabled: cloudEnabled === undefined ? undefined : toFlag(cloudEnabled),
+});
+
+export const boilerColumnsOf = ({ model, firmware, capabilities }: BoilerDescription) => ({
+  model,
+  firmware,
+  capabilities: toJson(capabilities),
 });
 
 export const presenceOfDevice = (device: DeviceRow & { lastSeenAt: number | null }, now: number) =>

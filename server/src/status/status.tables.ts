@@ -1,5 +1,6 @@
 import type { StatusSnapshot } from '@boiler/shared/contract/status';
 import type { Json } from '../db/columns.ts';
+import type { StatusMemory } from "./foldReports.ts";
 
 export interface StatusTables {
   /** One row for each device that has reported. */
@@ -8,6 +9,6 @@ export interface StatusTables {
     /** When the boiler was last read live. Both are null while only backlog has arrived. */
     lastSeenAt: number | null;
     snapshot: Json<StatusSnapshot> | null;
-    memory: string;
+    memory: Json<StatusMemory>;
   };
 }

@@ -1,0 +1,60 @@
+import { setTimeout as sleep, setImmediate as nextTurn } from 'node:timers/promises';
+
+/**
+ * Under load a commit starts at most this often, so that many writes share its cost. It paces the
+ * disk and is no rule of the product, so it does not use the injected clock.
+ */
+const COMMIT_SPACING_MS = 10;
+
+interface Waiting<Item, Result> {
+  item: Item;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+/** One transaction is in flight, and the next takes whatever queued meanwhile, in order. */
+export class GroupCommit<Item, Result> {
+  private readonly queue: Waiting<Item, Result>[] = [];
+  private draining: Promise<void> | undefined;
+  private lastStartedAt = -Infinity;
+
+  /** `commit` gives one result for each item, and must be safe to try again. */
+  constructor(
+    private readonly maxItems: number,
+    private readonly commit: (items: Item[]) => Promise<Result[]>,
+  ) {}
+
+  get length(): number {
+    return this.queue.length;
+  }
+
+  add(item: Item): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      this.queue.push({ item, resolve, reject });
+      this.draining ??= this.drain();
+    });
+  }
+
+  private async drain(): Promise<void> {
+    do {
+      const earlyByMs = this.lastStartedAt + COMMIT_SPACING_MS - performance.now();
+      await (earlyByMs > 0 && this.queue.length < this.maxItems ? sleep(earlyByMs) : nextTurn());
+      this.lastStartedAt = performance.now();
+      await this.settle(this.queue.splice(0, this.maxItems));
+    } while (this.queue.length > 0);
+    this.draining = undefined;
+  }
+
+  /** A batch that fails is halved, so that an item at fault fails alone. */
+  private async settle(batch: Waiting<Item, Result>[]): Promise<void> {
+    try {
+      const results = await this.commit(batch.map(({ item }) => item));
+      results.forEach((result, index) => batch[index]?.resolve(result));
+    } catch (error) {
+      if (batch.length === 1) return batch[0]?.reject(error);
+      const middle = Math.ceil(batch.length / 2);
+      await this.settle(batch.slice(0, middle));
+      await this.settle(batch.slice(middle));
+    }
+  }
+}

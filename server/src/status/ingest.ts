@@ -1,0 +1,115 @@
+import type { Report } from '@boiler/shared/contract/link';
+import { storeAlarms } from '../alarms/alarms.service.ts';
+import type { Context } from '../context.ts';
+import { GroupCommit } from '../db/groupCommit.ts';
+import { transact, type Work } from '../db/transact.ts';
+import { recordEvents, type NewEvent } from '../events/events.service.ts';
+import type { DeviceReports } from '../hooks.ts';
+import { foldReports } from './foldReports.ts';
+import { holdDevices, loadStatuses, saveStatuses, type DeviceStatus } from './status.queries.ts';
+
+/** Large enough to spread a commit's cost, and small enough that requests get their turn. */
+const MAX_REPORTS_A_BATCH = 1000;
+/** With this many waiting, links stop reading until their reports are stored. */
+const CROWDED_QUEUE = 5000;
+
+/** One link, speaking for one device. */
+export interface ReportSource {
+  deviceId: string;
+  linkId: string;
+}
+
+interface Arrival {
+  source: ReportSource;
+  report: Report;
+}
+
+/** Stores the reports of all links, many to a transaction. */
+export class Ingest {
+  private readonly batches = new GroupCommit(MAX_REPORTS_A_BATCH, (arrivals: Arrival[]) =>
+    this.commit(arrivals),
+  );
+  /** Each source's device as of the last commit, so that a report needs no read of its own. */
+  private readonly known = new WeakMap<ReportSource, DeviceStatus>();
+
+  constructor(private readonly context: Context) {}
+
+  get crowded(): boolean {
+    return this.batches.length > CROWDED_QUEUE;
+  }
+
+  /** Resolves after the commit. False if the source no longer speaks for its device. */
+  store(source: ReportSource, report: Report): Promise<boolean> {
+    return this.batches.add({ source, report });
+  }
+
+  private async commit(arrivals: Arrival[]): Promise<boolean[]> {
+    const reportsBySource = new Map<ReportSource, Report[]>();
+    for (const { source, report } of arrivals) {
+      const reports = reportsBySource.get(source);
+      if (reports) reports.push(report);
+      else reportsBySource.set(source, [report]);
+    }
+
+    try {
+      await transact(this.context, async (work) => {
+        await this.refresh(work, [...reportsBySource.keys()]);
+        await this.write(work, reportsBySource);
+      });
+    } catch (error) {
+      for (const source of reportsBySource.keys()) this.known.delete(source);
+      throw error;
+    }
+    return arrivals.map(({ source }) => this.known.has(source));
+  }
+
+  /** Locks the devices, and reads again those that anything else has locked since. */
+  private async refresh(work: Work, sources: ReportSource[]): Promise<void> {
+    const deviceIdsOf = (some: ReportSource[]) => some.map(({ deviceId }) => deviceId);
+    const versions = await holdDevices(work, deviceIdsOf(sources));
+    const outdated = sources.filter((source) => {
+      const status = this.known.get(source);
+      return !status || status.device.version !== versions.get(source.deviceId);
+    });
+
+    const statuses = await loadStatuses(work, deviceIdsOf(outdated));
+    for (const source of outdated) {
+      const status = statuses.get(source.deviceId);
+      if (status?.linkId === source.linkId) this.known.set(source, status);
+      else this.known.delete(source);
+    }
+  }
+
+  private async write(work: Work, reportsBySource: Map<ReportSource, Report[]>): Promise<void> {
+    const batch: DeviceReports[] = [];
+    const changed: DeviceStatus[] = [];
+    const events: NewEvent[] = [];
+
+    for (const [source, reports] of reportsBySource) {
+      const status = this.known.get(source);
+      if (!status) continue;
+      const { device, snapshot: before } = status;
+      const { fresh, modeChanges } = foldReports(status, device.id, reports, work.now);
+      if (fresh.length === 0) continue;
+
+      const after = status.snapshot;
+      if (after && after !== before) {
+        work.tellWatchers(device.id, { type: 'status:changed', payload: after });
+      }
+      for (const report of modeChanges) events.push(modeEvent(device.id, report));
+      changed.push(status);
+      batch.push({ device, reports: fresh, before, after, raisedAlarms: [] });
+    }
+
+    await saveStatuses(work, changed);
+    await recordEvents(work, events);
+    await storeAlarms(work, batch);
+    await work.hooks.reportsStored.run(work, batch);
+  }
+}
+
+const modeEvent = (deviceId: string, { at, state }: Report): NewEvent => ({
+  deviceId,
+  at,
+  detail: { kind: 'mode', mode: state.mode, modeText: state.modeText },
+});
