@@ -1,24 +1,24 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { systemClock, type Clock } from '@boiler/shared/clock';
+import { LINK_PATH } from '@boiler/shared/contract/link';
+import { LIVE_PATH } from '@boiler/shared/contract/live';
 import { registerAccounts, type Accounts } from './accounts/accounts.ts';
 import { findCaller } from './accounts/signIns.service.ts';
 import type { Context } from './context.ts';
-import { openDatabase, type DatabaseLocation } from './db/database.ts';
+import { openDatabase, type Database, type DatabaseLocation } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
-import { registerHistory } from './history/history.routes.ts';
+import { registerFeatures } from './features.ts';
 import { Hooks } from './hooks.ts';
 import { createApp } from './http/app.ts';
 import type { App, Authenticate } from './http/http.types.ts';
+import { Listener } from './http/listener.ts';
+import { SOCKET_CLOSE, Sockets, type SocketEndpoint } from './http/sockets.ts';
+import { registerWebApp } from './http/webApp.ts';
 import { Jobs } from './jobs.ts';
-import { registerDigestion } from './journal/digestion.ts';
+import { LinkEndpoint } from './link/link.endpoint.ts';
+import { LiveEndpoint } from './live/live.endpoint.ts';
 import { createLog } from './log.ts';
 import { openMailer, type MailOptions } from './mail/mailer.ts';
-import { registerNotifications } from './notifications/notifications.ts';
 import { backUp } from './operations/backup.ts';
-import { registerPellets } from './pellets/pellets.routes.ts';
-import { registerSharing } from './sharing/sharing.routes.ts';
 import { Signals } from './signals.ts';
 
 /** What only the stand-in has. */
@@ -57,18 +57,18 @@ export interface RunningServer extends Accounts {
   close(): Promise<void>;
 }
 
-export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { host, port, dataDir, clock = systemClock } = options;
-  const log = createLog(options.logLevel ?? 'info');
-  const database = await openDatabase(options);
-  await migrate(database, () => backUp(options, clock.now(), { label: 'before-upgrade' }));
+/** Notes how to end something that has just begun. The last to begin is the first to end. */
+type AtClose = (step: () => Promise<unknown>) => void;
 
-  // It listens first, because sign-in must know the public address, which may name a free port.
-  const server = createServer().listen(port, host);
-  await once(server, 'listening');
-  const url = `http://${host}:${(server.address() as AddressInfo).port}`;
+async function createContext(
+  options: ServerOptions & { clock: Clock },
+  database: Database,
+  url: string,
+): Promise<Context> {
+  const { clock, dataDir } = options;
+  const log = createLog(options.logLevel ?? 'info');
   const publicUrl = options.publicUrl?.replace(/\/+$/, '') ?? url;
-  const context: Context = {
+  return {
     ...database,
     clock,
     log,
@@ -79,34 +79,76 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     jobs: new Jobs(clock, log),
     signals: new Signals(),
   };
+}
 
+async function serve(
+  context: Context,
+  listener: Listener,
+  options: ServerOptions,
+  atClose: AtClose,
+) {
+  const { standIn, metricsToken, trustProxy } = options;
   const authenticate: Authenticate = (accessToken) => findCaller(context.db, accessToken);
-  const app = await createApp(context, { server, authenticate, trustProxy: options.trustProxy });
-  if (options.metricsToken) {
+  const links = new LinkEndpoint(context, standIn?.serial);
+  const phones = new LiveEndpoint(context, authenticate);
+
+  const app = await createApp(context, { authenticate, trustProxy });
+  atClose(() => app.close());
+  if (metricsToken) {
     const { registerMetrics } = await import('./operations/metrics.ts');
-    registerMetrics(app, context, options.metricsToken);
+    registerMetrics(app, context, metricsToken);
   }
   const accounts = await registerAccounts(app, context, {
-    openSignUp: options.openSignUp ?? options.standIn !== undefined,
-    demoEmail: options.standIn?.demoEmail,
+    openSignUp: options.openSignUp ?? standIn !== undefined,
+    demoEmail: standIn?.demoEmail,
   });
-  registerDigestion(app, context);
-  registerHistory(app, context);
-  registerPellets(app, context);
-  registerSharing(app, context);
-  await registerNotifications(app, context, options.pushNetworks ?? []);
-  options.standIn?.addRoutes(app, context, accounts);
+  await registerFeatures(app, context, options.pushNetworks ?? []);
+  standIn?.addRoutes(app, context, accounts);
+  await registerWebApp(app, options.webRoot);
   await app.ready();
 
-  return {
-    ...accounts,
-    url,
-    context,
-    async close() {
-      await app.close();
-      await new Promise((resolve) => server.close(resolve));
-      await context.jobs.stop();
-      await database.db.destroy();
-    },
-  };
+  const endpoints = new Map<string, SocketEndpoint>([
+    [LINK_PATH, links],
+    [LIVE_PATH, phones],
+  ]);
+  const sockets = new Sockets(endpoints, context.log);
+  context.signals.on('interrupted', () =>
+    sockets.dismissAll(SOCKET_CLOSE.tryAgain, 'The server lost its database'),
+  );
+  listener.serve((request, response) => app.routing(request, response), sockets.upgrade);
+  atClose(() => Promise.all([listener.close(), sockets.close()]));
+  return accounts;
+}
+
+async function start(options: ServerOptions, atClose: AtClose) {
+  const { host, port, databaseUrl, clock = systemClock } = options;
+  const listener = await Listener.open(host, port);
+  atClose(() => listener.close());
+
+  const database = await openDatabase(options);
+  atClose(() => database.db.destroy());
+  await migrate(database, () => backUp(options, clock.now(), { label: 'before-upgrade' }));
+
+  const context = await createContext({ ...options, clock }, database, listener.url);
+  atClose(() => context.jobs.stop());
+  if (databaseUrl) {
+    const relay = new (await import('./db/relay.ts')).Relay(context, databaseUrl);
+    atClose(() => relay.stop());
+    await relay.start();
+  }
+  return { ...(await serve(context, listener, options, atClose)), url: listener.url, context };
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const steps: (() => Promise<unknown>)[] = [];
+  async function close() {
+    for (const step of steps.splice(0).reverse()) await step();
+  }
+
+  try {
+    return { ...(await start(options, (step) => steps.push(step))), close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }

@@ -12,7 +12,11 @@ function eventsOf({ alarm, raised, cleared }: AlarmChange): NewEvent[] {
   const detail = { kind: 'alarm', alarmId, code, text, clearedAt: null } as const;
   const events: NewEvent[] = raised ? [{ deviceId, at: raisedAt, detail }] : [];
   if (cleared && clearedAt !== null) {
-    events.push({ deviceId, at: clearedAt, detail: { ...detail, clearedAt: toInstant(clearedAt) } });
+    events.push({
+      deviceId,
+      at: clearedAt,
+      detail: { ...detail, clearedAt: toInstant(clearedAt) },
+    });
   }
   return events;
 }

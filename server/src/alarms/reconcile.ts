@@ -17,7 +17,12 @@ interface Situation {
 }
 
 /** The row that a listed alarm calls for, or the known one where the report has nothing to add. */
-function rowFor(listed: ReportedAlarm, known: AlarmRow | undefined, report: Report, at: Situation): AlarmRow {
+function rowFor(
+  listed: ReportedAlarm,
+  known: AlarmRow | undefined,
+  report: Report,
+  at: Situation,
+): AlarmRow {
   if (known && report.backlog && listed.clearedAt === null) return known;
   if (known && listed.clearedAt !== null && isSettled(known)) return known;
 
@@ -47,7 +52,11 @@ const isSame = (first: AlarmRow, second: AlarmRow) =>
  * Brings `known`, a device's active alarms and those that the report lists, in line with the
  * report. A live list is the whole present. A backlog adds history, and never un-clears an alarm.
  */
-export function reconcile(known: Map<string, AlarmRow>, report: Report, at: Situation): AlarmChange[] {
+export function reconcile(
+  known: Map<string, AlarmRow>,
+  report: Report,
+  at: Situation,
+): AlarmChange[] {
   if (!report.alarms) return [];
   const changes: AlarmChange[] = [];
   const take = (alarm: AlarmRow, imported: boolean) => {

@@ -29,7 +29,11 @@ function checkCapabilities(device: MemberDevice, action: CommandAction): void {
   }
 }
 
-async function checkSchedule(work: Work, deviceId: string, save: PayloadOf<CommandAction, 'schedule'>) {
+async function checkSchedule(
+  work: Work,
+  deviceId: string,
+  save: PayloadOf<CommandAction, 'schedule'>,
+) {
   const [fault] = faultsOf(save.days);
   if (fault) throw new ApiError('invalid', describeFault(fault));
   const { revision } = await scheduleOf(work.db, deviceId, save.circuit);
@@ -65,7 +69,11 @@ async function checkPresence(work: Work, device: MemberDevice, action: CommandAc
 }
 
 /** Refuses a command that could not run, so that nothing waits 30 s to learn it. */
-export async function admit(work: Work, device: MemberDevice, action: CommandAction): Promise<void> {
+export async function admit(
+  work: Work,
+  device: MemberDevice,
+  action: CommandAction,
+): Promise<void> {
   checkCapabilities(device, action);
   await checkPayload(work, device.id, action);
   await checkPresence(work, device, action);

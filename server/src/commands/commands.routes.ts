@@ -1,8 +1,17 @@
-import { commandRequestSchema, commandSchema, type CommandRequest } from '@boiler/shared/contract/command';
+import {
+  commandRequestSchema,
+  commandSchema,
+  type CommandRequest,
+} from '@boiler/shared/contract/command';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
 import { transact } from '../db/transact.ts';
-import { deviceFor, deviceParamsSchema, lockedDeviceFor, type DeviceRequest } from '../devices/access.ts';
+import {
+  deviceFor,
+  deviceParamsSchema,
+  lockedDeviceFor,
+  type DeviceRequest,
+} from '../devices/access.ts';
 import { ApiError } from '../http/apiError.ts';
 import type { App } from '../http/http.types.ts';
 import { perMinute } from '../http/rateLimits.ts';

@@ -10,7 +10,13 @@ import type { DeviceRow } from '../devices/devices.tables.ts';
 import { recordEvents } from '../events/events.service.ts';
 import { acceptSchedule } from '../schedules/schedules.service.ts';
 import { admit } from './admission.ts';
-import { announceCommand, changeCommand, findCommand, openCommandsOf, toCommand } from './commands.queries.ts';
+import {
+  announceCommand,
+  changeCommand,
+  findCommand,
+  openCommandsOf,
+  toCommand,
+} from './commands.queries.ts';
 import type { CommandRow } from './commands.tables.ts';
 
 type Outcome = 'accepted' | 'rejected' | 'timeout';
@@ -18,7 +24,11 @@ type Outcome = 'accepted' | 'rejected' | 'timeout';
 const deadlineOf = (command: CommandRow) => command.createdAt + COMMAND_DEADLINE_MS;
 
 /** The device must be locked. The same id again gives the first command as it now stands. */
-export async function queueCommand(work: Work, device: MemberDevice, request: CommandRequest): Promise<Command> {
+export async function queueCommand(
+  work: Work,
+  device: MemberDevice,
+  request: CommandRequest,
+): Promise<Command> {
   const { id, ...action } = request;
   const earlier = await findCommand(work.db, device.id, id);
   if (earlier) return toCommand(earlier);
@@ -27,7 +37,11 @@ export async function queueCommand(work: Work, device: MemberDevice, request: Co
   const slot = commandSlot(action);
   for (const queued of await openCommandsOf(work.db, device.id)) {
     if (queued.slot === slot && queued.state === 'pending') {
-      await changeCommand(work, queued, { state: 'rejected', error: 'superseded', resolvedAt: work.now });
+      await changeCommand(work, queued, {
+        state: 'rejected',
+        error: 'superseded',
+        resolvedAt: work.now,
+      });
     }
   }
 
@@ -55,7 +69,11 @@ export async function queueCommand(work: Work, device: MemberDevice, request: Co
  * Marks as sent each pending command whose slot is free, and gives all that are now on their way.
  * `controllerTimeAt` turns an instant into the controller's own clock.
  */
-export async function releaseCommands(work: Work, deviceId: string, controllerTimeAt: (instant: number) => BootTime) {
+export async function releaseCommands(
+  work: Work,
+  deviceId: string,
+  controllerTimeAt: (instant: number) => BootTime,
+) {
   await lockDevice(work, deviceId);
   const open = await openCommandsOf(work.db, deviceId);
   const busySlots = new Set(open.filter(({ state }) => state === 'sent').map(({ slot }) => slot));
@@ -66,20 +84,37 @@ export async function releaseCommands(work: Work, deviceId: string, controllerTi
     if (isHeldBack || deadlineOf(row) <= work.now) continue;
     const deadline = row.deadline ?? toJson(controllerTimeAt(deadlineOf(row)));
     if (row.state === 'pending') await changeCommand(work, row, { state: 'sent', deadline });
-    underWay.push({ command: { id: row.id, ...fromJson(row.action) }, deadline: fromJson(deadline) });
+    underWay.push({
+      command: { id: row.id, ...fromJson(row.action) },
+      deadline: fromJson(deadline),
+    });
   }
   return underWay;
 }
 
 /** Resolves an open command. For one that timed out, it only adds the late answer to the history. */
-async function conclude(work: Work, device: DeviceRow, command: CommandRow, outcome: Outcome, error: CommandError | null) {
+async function conclude(
+  work: Work,
+  device: DeviceRow,
+  command: CommandRow,
+  outcome: Outcome,
+  error: CommandError | null,
+) {
   const late = command.resolvedAt !== null;
   await changeCommand(work, command, {
     answered: outcome === 'timeout' ? 0 : 1,
     ...(!late && { state: outcome, error, resolvedAt: work.now }),
   });
-  const detail = { kind: 'command', action: fromJson(command.action), outcome, error, late } as const;
-  await recordEvents(work, [{ deviceId: device.id, at: work.now, byUserId: command.byUserId, detail }]);
+  const detail = {
+    kind: 'command',
+    action: fromJson(command.action),
+    outcome,
+    error,
+    late,
+  } as const;
+  await recordEvents(work, [
+    { deviceId: device.id, at: work.now, byUserId: command.byUserId, detail },
+  ]);
 
   const open = await openCommandsOf(work.db, device.id);
   if (open.some(({ slot }) => slot === command.slot)) {

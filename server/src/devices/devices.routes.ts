@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { changedDeviceSchema, deviceChangesSchema, deviceSchema, type ControllerSettings, type DeviceChanges } from '@boiler/shared/contract/device';
+import {
+  changedDeviceSchema,
+  deviceChangesSchema,
+  deviceSchema,
+  type ControllerSettings,
+  type DeviceChanges,
+} from '@boiler/shared/contract/device';
 import { z } from 'zod';
 import { openCommandsOf } from '../commands/commands.queries.ts';
 import { COMMAND_RATE_LIMIT } from '../commands/commands.routes.ts';
@@ -9,7 +15,12 @@ import { toFlag } from '../db/columns.ts';
 import { transact, type Work } from '../db/transact.ts';
 import type { App } from '../http/http.types.ts';
 import { deviceFor, deviceParamsSchema, lockedDeviceFor } from './access.ts';
-import { controllerSettingsOf, selectMemberDevices, toDevice, type MemberDevice } from './devices.queries.ts';
+import {
+  controllerSettingsOf,
+  selectMemberDevices,
+  toDevice,
+  type MemberDevice,
+} from './devices.queries.ts';
 import { changeDevice, removeDevice } from './devices.service.ts';
 
 /** Sends the controller those of its settings that would change, and gives the command's id. */
@@ -29,7 +40,8 @@ async function sendSettings(work: Work, device: MemberDevice, asked: Partial<Con
 async function applyChanges(work: Work, device: MemberDevice, changes: DeviceChanges) {
   const { timeZone, reportIntervalS, cloudEnabled, ignoreLevelSensor, ...plain } = changes;
   const commandId = await sendSettings(work, device, { timeZone, reportIntervalS, cloudEnabled });
-  const isNewRate = plain.feederRateGps !== undefined && plain.feederRateGps !== device.feederRateGps;
+  const isNewRate =
+    plain.feederRateGps !== undefined && plain.feederRateGps !== device.feederRateGps;
   const changed = await changeDevice(work, device, {
     ...plain,
     ...(isNewRate && { feederCalibrated: 1 }),
@@ -80,7 +92,13 @@ export function registerDevices(app: App, context: Context): void {
 
   app.delete(
     '/devices/:id',
-    { schema: { summary: 'Remove a controller with all its data', params, response: { 204: z.undefined() } } },
+    {
+      schema: {
+        summary: 'Remove a controller with all its data',
+        params,
+        response: { 204: z.undefined() },
+      },
+    },
     async (request, reply) => {
       await transact(context, async (work) =>
         removeDevice(work, await lockedDeviceFor(work, request, 'remove')),

@@ -1,4 +1,3 @@
-import type { Server } from 'node:http';
 import { SERVER_TIME_HEADER } from '@boiler/shared/contract/common';
 import { MAX_MESSAGE_BYTES } from '@boiler/shared/contract/limits';
 import helmet from '@fastify/helmet';
@@ -8,18 +7,43 @@ import type { Context } from '../context.ts';
 import { ApiError } from './apiError.ts';
 import { answerError } from './errors.ts';
 import type { App, Authenticate } from './http.types.ts';
+import { withoutNul } from './json.ts';
+import { registerOpenApi } from './openApi.ts';
 import { registerRateLimits } from './rateLimits.ts';
+import { securityHeadersFor } from './securityHeaders.ts';
 
 interface AppOptions {
-  server: Server;
   authenticate: Authenticate;
   trustProxy?: boolean | string;
 }
 
-/** The Fastify app with all that is common to its routes, and no routes yet. */
+/** Many clients name JSON on every request, so an empty body is no body and not an error. */
+function acceptJson(app: App): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text === '' ? done(null) : parse(request, withoutNul(text), done)),
+  );
+}
+
+function requireSignIn(app: App, authenticate: Authenticate): void {
+  app.decorateRequest('caller');
+  app.addHook('onRequest', async (request, reply) => {
+    if (request.url.includes('%00')) throw new ApiError('invalid', 'An address cannot hold %00.');
+    if (request.is404 || request.routeOptions.config.public) return;
+
+    reply.header('cache-control', 'no-store');
+    const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+    const caller = token && (await authenticate(token));
+    if (!caller) throw new ApiError('unauthorized', 'Sign in to do this.');
+    request.caller = caller;
+  });
+}
+
+/** The Fastify app with all that is common to its routes. */
 export async function createApp(context: Context, options: AppOptions): Promise<App> {
   const app: App = Fastify({
-    serverFactory: (handler) => options.server.on('request', handler),
     loggerInstance: context.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_MESSAGE_BYTES,
@@ -29,21 +53,15 @@ export async function createApp(context: Context, options: AppOptions): Promise<
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
-  await app.register(helmet, { contentSecurityPolicy: false });
+  acceptJson(app);
 
   app.addHook('onSend', (_request, reply, payload, done) => {
     reply.header(SERVER_TIME_HEADER, context.clock.now());
     done(null, payload);
   });
-
-  app.decorateRequest('caller');
-  app.addHook('onRequest', async (request) => {
-    if (request.is404 || request.routeOptions.config.public) return;
-    const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
-    const caller = token && (await options.authenticate(token));
-    if (!caller) throw new ApiError('unauthorized', 'Sign in to do this.');
-    request.caller = caller;
-  });
+  await app.register(helmet, securityHeadersFor(context.publicUrl));
+  requireSignIn(app, options.authenticate);
   await registerRateLimits(app);
+  await registerOpenApi(app, context.publicUrl);
   return app;
 }

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { MAX_MESSAGE_BYTES } from '@boiler/shared/contract/limits';
@@ -9,14 +10,17 @@ import { withoutNul } from './json.ts';
 const MAX_UNSENT_BYTES = 4 * MAX_MESSAGE_BYTES;
 /** How long a peer has to confirm a close before its connection is cut. */
 const CLOSE_TIMEOUT_MS = 2000;
+const SOCKET_OPTIONS = {
+  noServer: true,
+  maxPayload: MAX_MESSAGE_BYTES,
+  closeTimeout: CLOSE_TIMEOUT_MS,
+};
 
 /** The standard codes that both sockets use beside their own. */
 export const SOCKET_CLOSE = { goingAway: 1001, internalError: 1011, tryAgain: 1013 } as const;
 
 export interface SocketEndpoint {
   accept(socket: WebSocket): void;
-  /** Closes every socket. The peers reconnect and read the tables again. */
-  closeAll(code: number, reason: string): void;
 }
 
 /** Undefined for anything but JSON. */
@@ -33,25 +37,40 @@ export function sendText(socket: WebSocket, text: string): void {
   else socket.send(text);
 }
 
-/** The HTTP server's `upgrade` listener, which hands each socket to the endpoint of its path. */
-export function routeUpgrades(endpoints: Map<string, SocketEndpoint>, log: Logger) {
-  const sockets = new WebSocketServer({
-    noServer: true,
-    clientTracking: false,
-    maxPayload: MAX_MESSAGE_BYTES,
-    closeTimeout: CLOSE_TIMEOUT_MS,
-  });
-  // `ws` closes the socket itself, with the code that names the fault.
-  const logFault = (err: Error) => log.debug({ err }, 'A socket failed');
+/** Hands each new socket to the endpoint of its path. */
+export class Sockets {
+  private readonly server = new WebSocketServer(SOCKET_OPTIONS);
 
-  return (request: IncomingMessage, stream: Duplex, head: Buffer) => {
-    const endpoint = endpoints.get(request.url ?? '');
+  constructor(
+    private readonly endpoints: Map<string, SocketEndpoint>,
+    private readonly log: Logger,
+  ) {}
+
+  readonly upgrade = (request: IncomingMessage, stream: Duplex, head: Buffer): void => {
+    const endpoint = this.endpoints.get(request.url ?? '');
     if (endpoint) {
-      sockets.handleUpgrade(request, stream, head, (socket) =>
-        endpoint.accept(socket.on('error', logFault)),
+      this.server.handleUpgrade(request, stream, head, (socket) =>
+        endpoint.accept(socket.on('error', this.logFault)),
       );
     } else {
-      stream.on('error', logFault).end('HTTP/1.1 404 Not Found\r\n\r\n', () => stream.destroy());
+      stream
+        .on('error', this.logFault)
+        .end('HTTP/1.1 404 Not Found\r\n\r\n', () => stream.destroy());
     }
   };
+
+  /** The peers reconnect, and learn from the tables whatever they missed. */
+  dismissAll(code: number, reason: string): void {
+    for (const socket of this.server.clients) socket.close(code, reason);
+  }
+
+  async close(): Promise<void> {
+    const closed = once(this.server, 'close');
+    this.server.close();
+    this.dismissAll(SOCKET_CLOSE.goingAway, 'The server is stopping');
+    await closed;
+  }
+
+  // `ws` closes the socket itself, with the code that names the fault.
+  private readonly logFault = (err: Error) => this.log.debug({ err }, 'A socket failed');
 }

@@ -1,4 +1,10 @@
-import { controllerFrameSchema, LINK_CLOSE, LINK_PROTOCOL, reportKeySchema, type CloudFrame } from '@boiler/shared/contract/link';
+import {
+  controllerFrameSchema,
+  LINK_CLOSE,
+  LINK_PROTOCOL,
+  reportKeySchema,
+  type CloudFrame,
+} from '@boiler/shared/contract/link';
 import { frameSchema } from '@boiler/shared/contract/common';
 import { MAX_MESSAGE_BYTES } from '@boiler/shared/contract/limits';
 import { serialOf } from '@boiler/shared/rules/serial';
@@ -108,7 +114,10 @@ export class ControllerLink implements Channel {
   private refuse(json: unknown, error: z.ZodError, finished: () => void): void {
     const [issue] = error.issues;
     const fault = `${issue?.path.join('.')}: ${issue?.message}`;
-    this.services.context.log.warn({ serial: this.session?.serial, fault }, 'A controller sent an invalid frame');
+    this.services.context.log.warn(
+      { serial: this.session?.serial, fault },
+      'A controller sent an invalid frame',
+    );
 
     const key = anyReportSchema.safeParse(json).data?.payload;
     if (key) this.send({ type: 'report:stored', payload: key });

@@ -1,11 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import { LINK_CLOSE, LINK_PROTOCOL, type CommandAnswer, type ControllerFrame, type Hello, type Report } from '@boiler/shared/contract/link';
+import {
+  LINK_CLOSE,
+  LINK_PROTOCOL,
+  type CommandAnswer,
+  type ControllerFrame,
+  type Hello,
+  type Report,
+} from '@boiler/shared/contract/link';
 import { openCommandsOf } from '../commands/commands.queries.ts';
 import { releaseCommands, takeAnswer } from '../commands/commands.service.ts';
 import { transact } from '../db/transact.ts';
 import type { ReportSource } from '../status/ingest.ts';
 import { ControllerClock } from './controllerClock.ts';
-import { greet, standingOf, takeDescription, takeLeave, takeReachability, takeWindow } from './link.service.ts';
+import {
+  greet,
+  standingOf,
+  takeDescription,
+  takeLeave,
+  takeReachability,
+  takeWindow,
+} from './link.service.ts';
 import type { Channel, LinkServices } from './link.types.ts';
 
 /** The conversation with one controller, from its hello until its link closes. */
@@ -35,15 +49,19 @@ export class ControllerSession {
     const { context, sessionsBySerial } = this.services;
     // It listens before it reads, so that no change can fall between the two.
     sessionsBySerial.add(this.serial, this);
-    const standing = await this.services.inSharedTransaction((work) => greet(work, hello, this.linkId));
-    if (!standing) return this.channel.close(LINK_CLOSE.unauthorized, 'The serial is not this controller’s');
+    const standing = await this.services.inSharedTransaction((work) =>
+      greet(work, hello, this.linkId),
+    );
+    if (!standing)
+      return this.channel.close(LINK_CLOSE.unauthorized, 'The serial is not this controller’s');
 
     const { pairing, closedWindowId } = standing;
     this.source = pairing && { deviceId: pairing.deviceId, linkId: this.linkId };
     const payload = { protocol: LINK_PROTOCOL, now: context.clock.now(), pairing };
     this.channel.send({ type: 'link:welcome', payload });
     this.announceClosed(closedWindowId);
-    if (pairing && (await openCommandsOf(context.db, pairing.deviceId)).length > 0) this.sendCommands();
+    if (pairing && (await openCommandsOf(context.db, pairing.deviceId)).length > 0)
+      this.sendCommands();
   }
 
   end(): Promise<void> {
@@ -61,7 +79,10 @@ export class ControllerSession {
     }
   }
 
-  async handle({ type, payload }: Exclude<ControllerFrame, { type: 'report:store' }>): Promise<void> {
+  async handle({
+    type,
+    payload,
+  }: Exclude<ControllerFrame, { type: 'report:store' }>): Promise<void> {
     const { context } = this.services;
     switch (type) {
       case 'link:hello':
@@ -91,7 +112,8 @@ export class ControllerSession {
         releaseCommands(work, deviceId, (instant) => this.controllerClock.at(instant)),
       );
       for (const payload of underWay) {
-        if (!this.carried.includes(payload.command.id)) this.channel.send({ type: 'command:run', payload });
+        if (!this.carried.includes(payload.command.id))
+          this.channel.send({ type: 'command:run', payload });
       }
       this.carried = underWay.map(({ command }) => command.id);
     });
@@ -100,8 +122,12 @@ export class ControllerSession {
   /** Tells the controller whatever has changed for it in the tables. */
   catchUp(): void {
     this.channel.inTurn(async () => {
-      const { linkId, pairing, closedWindowId } = await standingOf(this.services.context.db, this.serial);
-      if (linkId !== this.linkId) return this.channel.close(LINK_CLOSE.replaced, 'A newer link took over');
+      const { linkId, pairing, closedWindowId } = await standingOf(
+        this.services.context.db,
+        this.serial,
+      );
+      if (linkId !== this.linkId)
+        return this.channel.close(LINK_CLOSE.replaced, 'A newer link took over');
       this.announceClosed(closedWindowId);
       if (pairing?.deviceId === this.source?.deviceId) return;
 
@@ -128,7 +154,8 @@ export class ControllerSession {
 
   private async noteAnswer(answer: CommandAnswer): Promise<void> {
     const { source } = this;
-    if (source) await transact(this.services.context, (work) => takeAnswer(work, source.deviceId, answer));
+    if (source)
+      await transact(this.services.context, (work) => takeAnswer(work, source.deviceId, answer));
     this.channel.send({ type: 'command:noted', payload: { id: answer.id } });
   }
 }

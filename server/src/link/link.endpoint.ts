@@ -47,7 +47,9 @@ export class LinkEndpoint implements SocketEndpoint {
     context.signals.on('controllerChanged', ({ serial }) => {
       for (const session of sessionsBySerial.get(serial)) session.catchUp();
     });
-    context.jobs.repeat('silent links', SILENCE_SWEEP_MS, () => Promise.resolve(this.closeSilent()));
+    context.jobs.repeat('silent links', SILENCE_SWEEP_MS, () =>
+      Promise.resolve(this.closeSilent()),
+    );
   }
 
   get size(): number {
@@ -61,10 +63,6 @@ export class LinkEndpoint implements SocketEndpoint {
       this.links.delete(link);
       this.services.context.jobs.run('end of a link', () => link.end());
     });
-  }
-
-  closeAll(code: number, reason: string): void {
-    for (const link of this.links) link.close(code, reason);
   }
 
   private closeSilent(): void {

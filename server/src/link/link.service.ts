@@ -1,9 +1,20 @@
 import { createHash } from 'node:crypto';
-import type { BoilerDescription, Hello, Pairing, PairingWindow } from '@boiler/shared/contract/link';
+import type {
+  BoilerDescription,
+  Hello,
+  Pairing,
+  PairingWindow,
+} from '@boiler/shared/contract/link';
 import { toFlag, toJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import type { Work } from '../db/transact.ts';
-import { boilerColumnsOf, controllerColumnsOf, controllerSettingsOf, findDeviceBySerial, lockDevice } from '../devices/devices.queries.ts';
+import {
+  boilerColumnsOf,
+  controllerColumnsOf,
+  controllerSettingsOf,
+  findDeviceBySerial,
+  lockDevice,
+} from '../devices/devices.queries.ts';
 import { changeDevice, removeDevice } from '../devices/devices.service.ts';
 import type { DeviceRow } from '../devices/devices.tables.ts';
 import { settleWaitingClaims } from '../pairing/claims.ts';
@@ -60,7 +71,11 @@ async function adoptHeld(work: Work, device: DeviceRow, hello: Hello): Promise<v
 }
 
 /** Takes in all that a hello says. Undefined refuses it. */
-export async function greet(work: Work, hello: Hello, linkId: string): Promise<Standing | undefined> {
+export async function greet(
+  work: Work,
+  hello: Hello,
+  linkId: string,
+): Promise<Standing | undefined> {
   const { serial, window } = hello;
   const controller = await takeOver(work, hello, linkId);
   if (!controller) return undefined;

@@ -39,10 +39,6 @@ export class LiveEndpoint implements SocketEndpoint {
     this.watchers.add(watcher);
     socket.on('close', () => this.watchers.delete(watcher));
   }
-
-  closeAll(code: number, reason: string): void {
-    for (const watcher of this.watchers) watcher.close(code, reason);
-  }
 }
 
 function tell(watchers: ReadonlySet<Watcher>, update: LiveUpdate): void {

@@ -47,20 +47,28 @@ async function leaveWaiting(work: Work, claim: ClaimRow): Promise<void> {
     .where('state', '=', 'waiting')
     .execute();
   if (waiting.length >= MAX_DEVICES_AN_ACCOUNT) {
-    throw new ApiError('limitReached', `At most ${MAX_DEVICES_AN_ACCOUNT} codes can wait at a time.`);
+    throw new ApiError(
+      'limitReached',
+      `At most ${MAX_DEVICES_AN_ACCOUNT} codes can wait at a time.`,
+    );
   }
   await saveClaim(work, claim);
 }
 
 /** Gives the outcome, or the claim itself while it waits for its controller. */
-export async function claimController(work: Work, userId: string, request: PairingRequest): Promise<TryOutcome | ClaimRow> {
+export async function claimController(
+  work: Work,
+  userId: string,
+  request: PairingRequest,
+): Promise<TryOutcome | ClaimRow> {
   const { serial, code, timeZone = DEFAULT_TIME_ZONE } = request;
   const controller = await lockController(work, serial);
   const earlier = await selectClaims(work)
     .where((row) => row.and({ serial, userId, code }))
     .executeTakeFirst();
   if (earlier?.state === 'wrong') return 'wrongCode';
-  if (earlier?.state === 'waiting') return controller?.linkId ? settle(work, earlier, true) : earlier;
+  if (earlier?.state === 'waiting')
+    return controller?.linkId ? settle(work, earlier, true) : earlier;
   if (earlier && (await findDeviceBySerial(work.db, serial))?.ownerId === userId) return 'paired';
 
   const expiresAt = work.now + PAIRING_WINDOW_MS;
@@ -78,7 +86,11 @@ export async function forgetStalePairings({ db, now }: Work): Promise<void> {
     .where('greetedAt', '<', now - FORGET_AFTER_MS)
     .where('windowClosesAt', '<', now)
     .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('devices').select('id').whereRef('devices.serial', '=', 'controllers.serial'))),
+      not(
+        exists(
+          selectFrom('devices').select('id').whereRef('devices.serial', '=', 'controllers.serial'),
+        ),
+      ),
     )
     .execute();
 }

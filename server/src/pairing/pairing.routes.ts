@@ -37,7 +37,9 @@ export function registerPairing(app: App, context: Context): void {
     async ({ caller, body }, reply) => {
       const outcome = await transact(context, (work) => claimController(work, caller.userId, body));
       if (typeof outcome === 'object') {
-        return reply.status(202).send({ serial: body.serial, expiresAt: toInstant(outcome.expiresAt) });
+        return reply
+          .status(202)
+          .send({ serial: body.serial, expiresAt: toInstant(outcome.expiresAt) });
       }
       if (outcome !== 'paired') throw new ApiError(outcome, REFUSALS[outcome]);
 

@@ -12,7 +12,8 @@ import type { ClaimRow, ControllerRow } from './pairing.tables.ts';
 
 const DEFAULT_DEVICE_NAME = 'Boiler';
 
-export type TryOutcome = 'paired' | 'wrongCode' | 'alreadyPaired' | 'pairingClosed' | 'limitReached';
+export type TryOutcome =
+  'paired' | 'wrongCode' | 'alreadyPaired' | 'pairingClosed' | 'limitReached';
 
 async function createDevice(work: Work, controller: ControllerRow, claim: ClaimRow): Promise<void> {
   const id = randomUUID();
@@ -45,7 +46,8 @@ export async function tryCode(work: Work, claim: ClaimRow): Promise<TryOutcome> 
   const controller = await lockController(work, serial);
   if (await findDeviceBySerial(work.db, serial)) return 'alreadyPaired';
   if (!controller?.code || controller.windowClosesAt <= work.now) return 'pairingClosed';
-  if ((await countOwnedDevices(work.db, claim.userId)) >= MAX_DEVICES_AN_ACCOUNT) return 'limitReached';
+  if ((await countOwnedDevices(work.db, claim.userId)) >= MAX_DEVICES_AN_ACCOUNT)
+    return 'limitReached';
 
   const isRight = claim.code === controller.code;
   const wrongTries = controller.wrongTries + (isRight ? 0 : 1);
@@ -57,7 +59,11 @@ export async function tryCode(work: Work, claim: ClaimRow): Promise<TryOutcome> 
 }
 
 /** A window that is known keeps its tries and its end, so reconnecting opens nothing anew. */
-export async function openWindow(work: Work, controller: ControllerRow, window: PairingWindow | null) {
+export async function openWindow(
+  work: Work,
+  controller: ControllerRow,
+  window: PairingWindow | null,
+) {
   const { serial, windowId, code } = controller;
   if (!window) {
     if (code !== null) await changeController(work, serial, { code: null });

@@ -17,7 +17,14 @@ export async function scheduleOf(db: Db, deviceId: string, circuit: Circuit): Pr
     .where('deviceId', '=', deviceId)
     .where('circuit', '=', circuit)
     .executeTakeFirstOrThrow();
-  return { deviceId, circuit, days: fromJson(days), revision, updatedAt: toInstant(updatedAt), updatedBy };
+  return {
+    deviceId,
+    circuit,
+    days: fromJson(days),
+    revision,
+    updatedAt: toInstant(updatedAt),
+    updatedBy,
+  };
 }
 
 export async function createSchedules({ db, now }: Work, deviceId: string): Promise<void> {
@@ -53,7 +60,11 @@ export async function acceptSchedule(work: Work, deviceId: string, save: Save): 
 }
 
 /** The controller runs the schedules, so its copy wins. One that holds none runs empty weeks. */
-export async function adoptSchedules(work: Work, deviceId: string, held: HeldSchedules | undefined) {
+export async function adoptSchedules(
+  work: Work,
+  deviceId: string,
+  held: HeldSchedules | undefined,
+) {
   const rows = await work.db
     .selectFrom('schedules')
     .select(['circuit', 'days', 'revision'])

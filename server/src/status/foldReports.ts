@@ -57,7 +57,10 @@ function takeBacklog(status: StatusState, report: Report): boolean {
   const closesGap = resumedAt !== null && reaches(trail, resumedAt, MAX_GAP_MS);
   if (closesGap && snapshot && live && (live.since ?? -Infinity) < resumedAt) {
     live.since = isSameMode(trail, live) ? trail.since : null;
-    status.snapshot = { ...snapshot, modeSince: live.since === null ? null : toInstant(live.since) };
+    status.snapshot = {
+      ...snapshot,
+      modeSince: live.since === null ? null : toInstant(live.since),
+    };
   }
   return changed;
 }
@@ -71,7 +74,9 @@ export function foldReports(status: StatusState, deviceId: string, reports: Repo
     if (!keys) continue;
     status.memory.keys = keys;
     fresh.push(report);
-    const changed = report.backlog ? takeBacklog(status, report) : takeLive(status, deviceId, report);
+    const changed = report.backlog
+      ? takeBacklog(status, report)
+      : takeLive(status, deviceId, report);
     if (changed) modeChanges.push(report);
   }
   return { fresh, modeChanges };

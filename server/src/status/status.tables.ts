@@ -1,6 +1,6 @@
 import type { StatusSnapshot } from '@boiler/shared/contract/status';
 import type { Json } from '../db/columns.ts';
-import type { StatusMemory } from "./foldReports.ts";
+import type { StatusMemory } from './foldReports.ts';
 
 export interface StatusTables {
   /** One row for each device that has reported. */

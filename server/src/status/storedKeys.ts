@@ -13,7 +13,11 @@ type Run = [bootId: string, from: number, to: number, grownAt: number];
 export type StoredKeys = Run[];
 
 /** The keys with this one added, or null if it was there already. */
-export function withKey(keys: StoredKeys, { bootId, seq }: ReportKey, now: number): StoredKeys | null {
+export function withKey(
+  keys: StoredKeys,
+  { bootId, seq }: ReportKey,
+  now: number,
+): StoredKeys | null {
   const grown: Run = [bootId, seq, seq, now];
   const kept: StoredKeys = [];
   for (const run of keys) {
