@@ -51,7 +51,7 @@ async function checkServer({ host, port }: NetworkOptions): Promise<Finding> {
 
 async function checkPublicAddress({ host, publicUrl }: NetworkOptions): Promise<Finding> {
   if (!publicUrl) {
-    const reach = LOOPBACK.test(host) ? 'only this computer can use the app' : 'sign-in will fail';
+    const reach = LOOPBACK.test(host) ? 'only this computer can use the app' : 'there is no HTTPS';
     return warn(`not set, so ${reach}`, USE_HTTPS);
   }
   const { protocol, hostname } = new URL(publicUrl);
