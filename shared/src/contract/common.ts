@@ -19,12 +19,20 @@ export function wholeDegreesSchema({ min, max }: Range) {
   return z.int({ error }).min(min, { error }).max(max, { error });
 }
 
-function isTimeZone(timeZone: string): boolean {
+/** By lower-case name. Asking `Intl` is slow, and every controller names its zone as it connects. */
+const knownZones = new Map<string, string>();
+
+/** The zone's name in its proper letter case; undefined where there is no such zone. */
+function spellingOfZone(typed: string): string | undefined {
+  const key = typed.toLowerCase();
+  if (knownZones.has(key)) return knownZones.get(key);
   try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
+    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions();
+    // `Intl` may answer with another name for the zone, such as Kiev for Kyiv.
+    knownZones.set(key, timeZone.toLowerCase() === key ? timeZone : typed);
+    return knownZones.get(key);
   } catch {
-    return false;
+    return undefined;
   }
 }
 
@@ -32,7 +40,8 @@ export const timeZoneSchema = z
   .string()
   .trim()
   .max(64)
-  .refine(isTimeZone, 'Not a known time zone. Use a name such as Europe/Warsaw');
+  .overwrite((typed) => spellingOfZone(typed.replace(/ /g, '_')) ?? typed)
+  .refine(spellingOfZone, 'Not a known time zone. Use a name such as Europe/Warsaw');
 
 export const emailSchema = z
   .string()

@@ -1,8 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { timeZoneSchema } from '../contract/common.ts';
 import { BOILER_SET_RANGE_C, INTERVAL_RANGE_C } from '../contract/limits.ts';
 import { pairingCodeSchema, serialSchema } from '../contract/pairing.ts';
-import { parseNumber, parseSetpoint, parseTimeOfDay } from './typedInput.ts';
+import {
+  parseDate,
+  parseKilograms,
+  parseNumber,
+  parseSetpoint,
+  parseTimeOfDay,
+} from './typedInput.ts';
 import { shownSetpoint } from './units.ts';
 
 const outcome = (typed) => (typed.ok ? typed.value : typed.problem);
@@ -28,6 +35,31 @@ describe('numbers', () => {
     ['1.500', 'ambiguousSeparator'],
   ])('%j is %j', (text, expected) => {
     expect(outcome(parseNumber(text, 'kg'))).toBe(expected);
+  });
+});
+
+describe('pellets', () => {
+  test.each([
+    ['45 kg', 45],
+    ['3 bags', 45],
+    ['1 Bag ', 15],
+    ['1,5bags', 22.5],
+    ['bags', 'empty'],
+  ])('%j in 15 kg bags is %j', (text, expected) => {
+    expect(outcome(parseKilograms(text, 15))).toBe(expected);
+  });
+});
+
+describe('dates', () => {
+  test.each([
+    ['2027-01-04', '2027-01-04'],
+    ['2027/1/4', '2027-01-04'],
+    ['4. 1. 2027', '2027-01-04'],
+    ['4/1/2027', 'notADate'],
+    ['2027-02-29', 'notADate'],
+    ['', 'notADate'],
+  ])('%j is %j', (text, expected) => {
+    expect(outcome(parseDate(text))).toBe(expected);
   });
 });
 
@@ -78,6 +110,17 @@ describe('times of day', () => {
     [' ', 'end', 'empty'],
   ])('%j as the %s is %j', (text, edge, expected) => {
     expect(outcome(parseTimeOfDay(text, edge))).toBe(expected);
+  });
+});
+
+describe('time zones', () => {
+  test.each([
+    [' europe/warsaw ', 'Europe/Warsaw'],
+    ['America/New York', 'America/New_York'],
+    ['Europe/Kyiv', 'Europe/Kyiv'],
+    ['Warsaw', undefined],
+  ])('%j is %j', (text, expected) => {
+    expect(timeZoneSchema.safeParse(text).data).toBe(expected);
   });
 });
 

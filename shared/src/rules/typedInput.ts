@@ -1,8 +1,9 @@
+import { z } from 'zod';
 import type { Range } from '../contract/limits.ts';
 import type { TempUnit } from '../contract/user.ts';
 import { MINUTES_A_DAY } from '../schedule/wallTime.ts';
 import { isWithin } from './ranges.ts';
-import { shownSetpoint, toCelsius } from './units.ts';
+import { roundTo, shownSetpoint, toCelsius } from './units.ts';
 
 /** What a person typed, understood; or the reason it was not, for the app to put into words. */
 export type Typed<Value, Problem> = { ok: true; value: Value } | { ok: false; problem: Problem };
@@ -25,6 +26,24 @@ export function parseNumber(text: string, unit = ''): Typed<number, NumberProble
   // "1,000" is one in Warsaw and a thousand in London.
   if (/^[+-]?[1-9]\d{0,2}[.,]\d{3}$/.test(digits)) return refused('ambiguousSeparator');
   return understood(Number(digits.replace(',', '.')));
+}
+
+/** Takes "45", "45 kg" or "3 bags". */
+export function parseKilograms(text: string, bagSizeKg: number): Typed<number, NumberProblem> {
+  const count = text.replace(/bags?\s*$/i, '');
+  if (count === text) return parseNumber(text, 'kg');
+  const bags = parseNumber(count);
+  return bags.ok ? understood(roundTo(bags.value * bagSizeKg, 3)) : bags;
+}
+
+/** Gives `YYYY-MM-DD`. Takes the year first, or "4.1.2027"; "4/1/2027" could be April or January. */
+export function parseDate(text: string): Typed<string, 'notADate'> {
+  const typed = text.normalize('NFKC').replace(/\s/g, '');
+  const parts =
+    /^(\d{4})[-./](\d\d?)[-./](\d\d?)$/.exec(typed)?.slice(1) ??
+    /^(\d\d?)\.(\d\d?)\.(\d{4})$/.exec(typed)?.slice(1).reverse();
+  const date = z.iso.date().safeParse(parts?.map((part) => part.padStart(2, '0')).join('-'));
+  return date.success ? understood(date.data) : refused('notADate');
 }
 
 export type SetpointProblem = NumberProblem | 'notWhole' | 'outOfRange';
