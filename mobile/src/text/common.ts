@@ -14,6 +14,7 @@ export const common = {
   tomorrow: 'Tomorrow',
   unknown: 'unknown',
   ownerOnly: 'Only the owner can change this.',
+  needsConnection: 'This needs a connection to the server.',
   lower: 'Lower {{name}}',
   raise: 'Raise {{name}}',
   circuit: { ch: 'Heating', dhw: 'Hot water' },

@@ -76,3 +76,6 @@ export function spanText(durationMs: number): string {
     ? t('common.span.hoursMinutes', { hours, minutes })
     : t('common.span.hours', { hours });
 }
+
+/** "08", as boilers' own panels write it. */
+export const alarmCodeText = (code: number) => String(code).padStart(2, '0');

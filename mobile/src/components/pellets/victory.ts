@@ -1,0 +1,1 @@
+export { VictoryBar } from 'victory-native';
