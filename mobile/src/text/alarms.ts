@@ -1,0 +1,20 @@
+export const alarms = {
+  clear: 'Clear',
+  clearNamed: 'Clear {{text}}',
+  none: 'No active alarms',
+  filter: 'Show',
+  filters: { all: 'All', alarm: 'Alarms', mode: 'Modes', command: 'Commands', refill: 'Refills' },
+  empty: 'Nothing here yet',
+  emptyHint: 'Alarms, mode changes, commands and refills appear here as they happen.',
+  about: {
+    activeAlarm: 'Alarm · code {{code}} · active',
+    clearedAlarm: 'Alarm · code {{code}} · cleared {{time}}',
+    mode: 'Mode change',
+    command: 'Command by {{who}} · {{outcome}}',
+    refill: 'Refill by {{who}}',
+    sensedRefill: 'Noticed by the level sensor',
+  },
+  outcome: { accepted: 'accepted', rejected: 'rejected', timeout: 'no reply' },
+  you: 'you',
+  formerMember: 'a former member',
+} as const;
