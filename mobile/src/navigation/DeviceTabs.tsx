@@ -7,7 +7,9 @@ import { LivePill } from '../components/LivePill';
 import { MissingDevice } from '../components/MissingDevice';
 import { IconButton } from '../components/ui/IconButton';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { AlarmsScreen } from '../screens/AlarmsScreen';
 import { ControlScreen } from '../screens/ControlScreen';
+import { PelletsScreen } from '../screens/PelletsScreen';
 import { StatusScreen } from '../screens/StatusScreen';
 import { deviceStore } from '../store/deviceStore';
 import type { ScreenProps, TabName, TabProps, TabRoutes } from '../types/navigation.types';
@@ -18,6 +20,8 @@ const Tabs = createMaterialTopTabNavigator<TabRoutes>();
 const TABS: [TabName, ComponentType<TabProps>][] = [
   ['Status', StatusScreen],
   ['Control', ControlScreen],
+  ['Alarms', AlarmsScreen],
+  ['Pellets', PelletsScreen],
 ];
 
 export function DeviceTabs({ route, navigation }: ScreenProps<'Device'>) {

@@ -5,7 +5,11 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
+import { AppSettingsScreen } from '../screens/AppSettingsScreen';
+import { CloudSettingsScreen } from '../screens/CloudSettingsScreen';
 import { DeviceListScreen } from '../screens/DeviceListScreen';
+import { DeviceSettingsScreen } from '../screens/DeviceSettingsScreen';
+import { InvitationScreen } from '../screens/InvitationScreen';
 import { PairingScreen } from '../screens/PairingScreen';
 import { WifiSetupScreen } from '../screens/WifiSetupScreen';
 import { stayConnected } from '../store/connectionStore';
@@ -51,6 +55,10 @@ export function RootStack() {
         <Stack.Screen name="Pairing" component={PairingScreen} />
         <Stack.Screen name="WifiSetup" component={WifiSetupScreen} />
         <Stack.Screen name="Device" component={DeviceTabs} />
+        <Stack.Screen name="DeviceSettings" component={DeviceSettingsScreen} />
+        <Stack.Screen name="CloudSettings" component={CloudSettingsScreen} />
+        <Stack.Screen name="AppSettings" component={AppSettingsScreen} />
+        <Stack.Screen name="Invitation" component={InvitationScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

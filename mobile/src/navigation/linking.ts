@@ -1,3 +1,4 @@
+import { INVITATION_PATH } from '@boiler/shared/contract/share';
 import type { LinkingOptions } from '@react-navigation/native';
 import type { RootRoutes } from '../types/navigation.types';
 
@@ -24,6 +25,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       CloudSettings: 'boiler/:deviceId/cloud',
       WifiSetup: 'boiler/:deviceId/wifi',
       AppSettings: 'settings',
+      Invitation: INVITATION_PATH,
     },
   },
 };

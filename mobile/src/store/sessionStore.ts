@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { serverAddress } from '../services/address.service';
 import { api } from '../services/api.service';
 import { cache } from '../services/cache.service';
+import { buildConfig } from '../services/config.service';
 import { signInPage } from '../services/signIn.service';
 import { tokens, type SignInGrant } from '../services/tokens.service';
 import { asFailure, ownFailure, type Failure } from '../utils/failure';
@@ -58,6 +59,8 @@ export async function leave() {
   await forgetEverything();
   signInPage.forgetPlace();
 }
+
+export const appVersion = buildConfig.version ?? '';
 
 export const canChangeServer = serverAddress.write !== undefined;
 

@@ -18,6 +18,7 @@ export type RootRoutes = {
   DeviceSettings: { deviceId: string };
   CloudSettings: { deviceId: string };
   AppSettings: undefined;
+  Invitation: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

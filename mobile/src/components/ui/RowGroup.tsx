@@ -9,12 +9,13 @@ import { Overline } from './Overline';
 interface Props {
   title?: string;
   note?: string;
+  error?: string;
   role?: Role;
   children: ReactNode;
 }
 
 /** Rows in one card, with a rule between each two. */
-export function RowGroup({ title, note, role = 'group', children }: Props) {
+export function RowGroup({ title, note, error, role = 'group', children }: Props) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View style={styles.group}>
@@ -31,6 +32,7 @@ export function RowGroup({ title, note, role = 'group', children }: Props) {
           </Fragment>
         ))}
       </Card>
+      {error !== undefined && <Note tone="error" text={error} />}
       {note !== undefined && <Note text={note} />}
     </View>
   );
