@@ -16,14 +16,15 @@ const probedAlarm = ({ code, text, advice, raisedLocal, resettable }: BoilerAlar
 /** What a new gateway would report of this boiler. Even the hash of its identity is left out. */
 export function probeReportOf(state: BoilerState, now: number) {
   const { model, firmware, capabilities } = state.description;
+  const alarms = state.alarms ?? [];
   return {
     model,
     firmware,
     snapshot: { at: toInstant(now), ...operatingStateOf(state) },
     burnRateKgH: state.burnRateKgH && roundTo(state.burnRateKgH, 2),
-    /** Null where the boiler did not list them. */
-    alarms: state.alarms?.filter(({ active }) => active).map(probedAlarm) ?? null,
-    pastAlarmCount: state.alarms?.filter(({ active }) => !active).length ?? 0,
+    alarmsListed: state.alarms !== null,
+    alarms: alarms.filter(({ active }) => active).map(probedAlarm),
+    pastAlarmCount: alarms.filter(({ active }) => !active).length,
     capabilities,
   };
 }

@@ -1,6 +1,11 @@
 import { UNSUPPORTED_REASONS, type Feature } from '@boiler/shared/contract/capabilities';
 import type { Circuit } from '@boiler/shared/contract/common';
-import { outputSchema } from '@boiler/shared/contract/status';
+import {
+  outputSchema,
+  sensorSchema,
+  type Output,
+  type Sensor,
+} from '@boiler/shared/contract/status';
 import { setpointRange } from '@boiler/shared/rules/ranges';
 import type { ProbeReport } from './probeReport.ts';
 
@@ -9,6 +14,24 @@ type Row = [label: string, value: string];
 const LABEL_WIDTH = 20;
 const UNKNOWN = '—';
 const CIRCUIT_NAMES: Record<Circuit, string> = { ch: 'heating', dhw: 'hot water' };
+
+const OUTPUT_NAMES: Record<Output, string> = {
+  feeder: 'Feeder',
+  fan: 'Fan',
+  igniter: 'Igniter',
+  chPump: 'Heating pump',
+  dhwPump: 'Hot water pump',
+  mixer: 'Mixer pump',
+};
+
+const SENSOR_NAMES: Partial<Record<Sensor, string>> = {
+  return: 'Return',
+  bufferTop: 'Buffer, top',
+  bufferBottom: 'Buffer, bottom',
+  feeder: 'Feeder',
+  flame: 'Flame chamber',
+};
+const sensorName = (sensor: Sensor) => SENSOR_NAMES[sensor] ?? sensor.replace('mixer', 'Circuit ');
 
 const CONTROLS: [feature: Feature, label: string, rangeOf?: Circuit][] = [
   ['power', 'On and off'],
@@ -51,15 +74,20 @@ function temperatureRows({ snapshot }: ProbeReport): Row[] {
     ['Flue gas', amount(snapshot.flueTempC, '°C')],
     ['Outdoor', amount(snapshot.outdoorTempC, '°C')],
     ['Room', amount(snapshot.roomTempC, '°C')],
-    ...Object.entries(snapshot.sensors).map(([name, tempC]): Row => [name, amount(tempC, '°C')]),
+    ...sensorSchema.options
+      .filter((sensor) => sensor in snapshot.sensors)
+      .map((sensor): Row => [sensorName(sensor), `${snapshot.sensors[sensor]} °C`]),
   ];
 }
 
 const outputRows = ({ snapshot }: ProbeReport) =>
-  outputSchema.options.map((output): Row => [output, onOrOff(snapshot.outputs[output])]);
+  outputSchema.options.map((output): Row => [
+    OUTPUT_NAMES[output],
+    onOrOff(snapshot.outputs[output]),
+  ]);
 
-function alarmRows({ alarms, pastAlarmCount }: ProbeReport): Row[] {
-  if (!alarms) return [['Active', 'not listed by the boiler']];
+function alarmRows({ alarmsListed, alarms, pastAlarmCount }: ProbeReport): Row[] {
+  if (!alarmsListed) return [['Active', 'not listed by the boiler']];
   return [
     ['Active', String(alarms.length || 'none')],
     ...alarms.map(({ code, text }): Row => [`Code ${code}`, text]),

@@ -34,13 +34,14 @@ function alarmOf(entry: string): BoilerAlarm {
 
 /** The boiler lists only present alarms, so a list that may be incomplete must not pass for one. */
 export function readAlarms({ error, system }: Fields): BoilerAlarm[] | null {
-  if (!isFields(error)) return null;
+  const count = rawNumberOf(fieldsOf(system).L_errors);
+  if (!isFields(error)) return count === 0 ? [] : null;
   const alarms = Object.entries(error)
     .filter(([name]) => /^error_\d+$/.test(name))
     .slice(0, MOST_ALARMS)
     .flatMap(([, field]) => textOf(rawOf(field), 1000) ?? [])
     .map(alarmOf);
 
-  if (alarms.length === 0 && rawNumberOf(fieldsOf(system).L_errors)) return null;
+  if (alarms.length === 0 && count) return null;
   return [...new Map(alarms.map((alarm) => [alarm.key, alarm])).values()];
 }

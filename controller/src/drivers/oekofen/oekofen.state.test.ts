@@ -179,6 +179,6 @@ describe('ÖkoFEN alarms', () => {
   it('are "not read" when the list is missing, or empty though the boiler counts some', () => {
     expect(stateOf('{"pe1":{}}').alarms).toBeNull();
     expect(stateWith({ system: { L_errors: 1 } }).alarms).toBeNull();
-    expect(stateWith({}).alarms).toEqual([]);
+    expect(stateOf('{"pe1":{},"system":{"L_errors":0}}').alarms).toEqual([]);
   });
 });
