@@ -36,6 +36,7 @@ const bundleExecutable = () =>
     format: 'esm',
     target: 'node20',
     external: ['better-sqlite3', 'pg-native'],
+    define: { __filename: 'import.meta.filename' },
     banner: {
       js: [
         '#!/usr/bin/env node',
