@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { HistoryCard } from '../components/history/HistoryCard';
 import { InlineError } from '../components/InlineError';
 import { OfflineBanner } from '../components/OfflineBanner';
+import { PelletLine } from '../components/pellets/PelletLine';
 import { TargetCard } from '../components/schedule/TargetCard';
 import { ActiveAlarms } from '../components/status/ActiveAlarms';
 import { HeatPath } from '../components/status/HeatPath';
@@ -62,6 +63,7 @@ function Readings({ scrollTo, ...part }: PartProps & { scrollTo: (y: number) => 
         <TargetCard deviceId={part.deviceId} />
         <MainTemperatures onChart={onChart} {...part} />
         <HeatPath onChart={onChart} {...part} />
+        <PelletLine deviceId={part.deviceId} />
       </View>
       <View ref={chart} collapsable={false} style={column}>
         <HistoryCard series={series} onChart={setSeries} {...part} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBoilerCalendar } from '../../hooks/useBoilerCalendar';
 import { colors, space } from '../../theme';
+import { alarmCodeText } from '../../utils/format';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Row } from '../ui/Row';
@@ -29,7 +30,7 @@ export function AlarmCard({ deviceId, stale, alarms, children }: Props) {
   const stamp = ({ code, raisedAt }: Alarm) => (
     <Text mono variant="hint" color={textInk(stale, colors.soft)}>
       {t('status.alarm.codeAndTime', {
-        code: String(code).padStart(2, '0'),
+        code: alarmCodeText(code),
         moment: momentOf(raisedAt),
       })}
     </Text>

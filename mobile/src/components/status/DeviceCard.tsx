@@ -9,6 +9,7 @@ import { useStatus } from '../../store/statusStore';
 import { colors, space } from '../../theme';
 import { readingText, spokenReading } from '../../utils/format';
 import { LivePill } from '../LivePill';
+import { PelletSummary } from '../pellets/PelletSummary';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
@@ -80,6 +81,7 @@ export function DeviceCard({ deviceId, onPress }: { deviceId: string; onPress: (
       <Divider />
       <Row spread>
         <AlarmState deviceId={deviceId} stale={stale} mode={snapshot?.mode} />
+        <PelletSummary deviceId={deviceId} />
       </Row>
     </Card>
   );
