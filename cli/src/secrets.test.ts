@@ -18,7 +18,7 @@ import { systemClock } from '@boiler/shared/clock';
 import { ManualClock } from '@boiler/shared/testing/manualClock';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { WebSocketServer } from 'ws';
-import { launch } from './probe/testing/executable.ts';
+import { launch } from './testing/executable.ts';
 
 const ECONET_LOGIN = `${ECONET_SECRETS.user}:${ECONET_SECRETS.password}`;
 const SECRETS = [

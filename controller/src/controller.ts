@@ -109,10 +109,12 @@ export class Controller {
     this.options.driver.close();
   }
 
-  /** Reports now, and resolves once the server has stored all that can reach it. */
+  /** Reports now, and resolves once both ends have dealt with all that the other has sent. */
   async flush(): Promise<void> {
+    await this.link.sendHeartbeat();
     await this.routine.report();
     await this.outbox.settled();
+    await this.link.sendHeartbeat();
   }
 
   /** Sends reports that were made elsewhere, as if they had waited out an outage. */
@@ -122,14 +124,12 @@ export class Controller {
 
   private relayEvents(): void {
     const { events } = this.context;
-    events.on('boilerLost', () => this.link.sendHeartbeat());
-    events.on('boilerFound', () => this.link.sendHeartbeat());
+    events.on('boilerLost', () => void this.link.sendHeartbeat());
+    events.on('boilerFound', () => void this.link.sendHeartbeat());
     events.on('boilerDescribed', () =>
       this.link.send({ type: 'boiler:described', payload: this.description() }),
     );
-    events.on('windowOpened', (payload) => {
-      if (!this.isPaired) this.link.send({ type: 'pairing:opened', payload });
-    });
+    events.on('windowOpened', (payload) => this.link.send({ type: 'pairing:opened', payload }));
     for (const change of ['paired', 'unpaired'] as const) {
       events.on(change, () => {
         this.windows.spend();
@@ -183,7 +183,7 @@ export class Controller {
       boilerUnreachable: this.boiler.isUnreachable,
       boiler: this.description(),
       held: pairing && { ...pairing, schedules: program.schedules },
-      window: pairing ? null : this.windows.current,
+      window: this.windows.current,
       reset: resetPending,
     };
   }

@@ -4,7 +4,7 @@ import { statusSnapshotSchema } from '@boiler/shared/contract/status';
 import { describe, expect, it } from 'vitest';
 import { probeReportOf } from './probeReport.ts';
 import { probeText } from './probeText.ts';
-import { launch } from './testing/executable.ts';
+import { launch } from '../testing/executable.ts';
 
 const LOGIN = { BOILER_USER: ECONET_SECRETS.user, BOILER_PASSWORD: ECONET_SECRETS.password };
 const probe = (url: string) =>

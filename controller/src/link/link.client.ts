@@ -44,8 +44,8 @@ export class Link {
   private welcomed = false;
   private failures = 0;
   private heardAt = 0;
-  /** When each unanswered hello or heartbeat left, oldest first. */
-  private askedAt: number[] = [];
+  /** The hello and the heartbeats that wait for their answer, oldest first. */
+  private questions: { askedAt: number; settle: () => void }[] = [];
   private cancelTimer: Cancel | undefined;
   private leaveRadio: Cancel | undefined;
 
@@ -77,11 +77,12 @@ export class Link {
     if (this.socket?.readyState === WebSocket.OPEN) this.socket.send(JSON.stringify(frame));
   }
 
-  sendHeartbeat(): void {
+  /** Resolves once the server has caught up with this frame, or there is no link. */
+  sendHeartbeat(): Promise<void> {
     const { bootId, time } = this.context;
-    if (this.socket?.readyState !== WebSocket.OPEN) return;
+    if (this.socket?.readyState !== WebSocket.OPEN) return Promise.resolve();
     const boilerUnreachable = this.handlers.isBoilerUnreachable();
-    this.ask({
+    return this.ask({
       type: 'link:heartbeat',
       payload: { bootId, uptimeMs: time.uptimeMs(), boilerUnreachable },
     });
@@ -101,7 +102,7 @@ export class Link {
 
     const whileCurrent = (task: () => void) => this.socket === socket && task();
     socket.on('open', () =>
-      whileCurrent(() => this.ask({ type: 'link:hello', payload: this.handlers.hello() })),
+      whileCurrent(() => void this.ask({ type: 'link:hello', payload: this.handlers.hello() })),
     );
     socket.on('message', (data: Buffer) => whileCurrent(() => this.receive(data)));
     socket.on('error', (error: NodeJS.ErrnoException) =>
@@ -114,13 +115,14 @@ export class Link {
     );
   }
 
-  private ask(frame: ControllerFrame): void {
-    this.askedAt.push(this.context.time.uptimeMs());
+  private ask(frame: ControllerFrame): Promise<void> {
+    const askedAt = this.context.time.uptimeMs();
     this.send(frame);
+    return new Promise((settle) => this.questions.push({ askedAt, settle }));
   }
 
   private checkPulse(): void {
-    if (this.context.time.uptimeMs() - this.heardAt < LINK_SILENCE_MS) this.sendHeartbeat();
+    if (this.context.time.uptimeMs() - this.heardAt < LINK_SILENCE_MS) void this.sendHeartbeat();
     else this.retry('The server stopped answering.');
   }
 
@@ -139,7 +141,9 @@ export class Link {
 
   private handle(frame: CloudFrame): void {
     if (frame.type === 'link:welcome' || frame.type === 'link:heartbeat') {
-      this.context.time.confirmByServer(frame.payload.now, this.askedAt.shift() ?? 0);
+      const question = this.questions.shift();
+      this.context.time.confirmByServer(frame.payload.now, question?.askedAt ?? 0);
+      question?.settle();
     }
     if (frame.type === 'link:welcome') this.welcomed = true;
     // Not at the welcome, or two controllers with one identity would push each other off in a loop.
@@ -159,7 +163,7 @@ export class Link {
     this.cancelTimer?.();
     this.socket = null;
     this.welcomed = false;
-    this.askedAt = [];
+    for (const { settle } of this.questions.splice(0)) settle();
     this.context.events.emit('unlinked', reason);
     return socket;
   }

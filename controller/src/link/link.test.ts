@@ -8,6 +8,7 @@ test('a silent server is given up, and tried again after a wait', async () => {
   const { rig, clock, cloud } = await setUpPaired();
   const lost = once(rig.events, 'unlinked');
   cloud.isSilent = true;
+  cloud.frames.length = 0;
   await clock.advance(30 * SECOND_MS);
   expect(await lost).toEqual(['The server stopped answering.']);
   expect(cloud.all('link:heartbeat')).toHaveLength(2);

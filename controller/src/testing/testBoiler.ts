@@ -44,7 +44,7 @@ export class TestBoiler {
     let isCut = false;
     const cutOff = new Promise<void>((resolve) => (onCut = resolve));
     return {
-      pollEveryMs: 30_000,
+      pollEveryMs: 60_000,
       read: async () => (isCut ? noAnswer() : this.disguise(await this.simulator.read())),
       write: (change, conditions) => {
         if (isCut) return noAnswer();

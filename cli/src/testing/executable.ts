@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 
-const MAIN = join(import.meta.dirname, '../../main.ts');
+const MAIN = join(import.meta.dirname, '../main.ts');
 
 /** Runs `boiler-monitor` from its sources, in a process of its own that ends with the test. */
 export function launch(args: string[], env: Record<string, string>) {
@@ -16,5 +16,5 @@ export function launch(args: string[], env: Record<string, string>) {
   child.stdout.setEncoding('utf8').on('data', (text) => (printed.stdout += text));
   child.stderr.setEncoding('utf8').on('data', (text) => (printed.stderr += text));
   const ended = once(child, 'close').then(([exitCode]) => ({ exitCode, ...printed }));
-  return { ended, stop: () => (child.kill(), ended) };
+  return { printed, ended, stop: () => (child.kill(), ended) };
 }
