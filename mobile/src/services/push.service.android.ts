@@ -54,10 +54,10 @@ export const push: Push = {
 
   unsubscribe: () => Promise.resolve(UnifiedPush.unregisterDevice()),
 
-  async hasShown({ id, at }) {
+  async hasShown(id, ageMs) {
     if (!(await cache.read(SUBSCRIBED_KEY, z.boolean()))) return false;
     // While the app was not running, the library drew pushes without leaving a record.
-    if (Date.parse(at) < listeningSince) return true;
+    if (ageMs > systemClock.now() - listeningSince) return true;
     if (!heard.has(id)) await pause(HEAD_START_MS);
     return heard.has(id);
   },

@@ -28,7 +28,10 @@ function setClock(serverTime: number | null) {
 
 export function startClock(): Cancel {
   offsetMs = undefined;
-  void cache.read(CACHE_KEY, z.number()).then((remembered) => (offsetMs ??= remembered));
+  void cache.read(CACHE_KEY, z.number()).then((remembered) => {
+    offsetMs ??= remembered;
+    tick();
+  });
   tick();
   return cancelAll(serverContact.on(setClock), systemClock.every(SECOND_MS, tick));
 }

@@ -12,6 +12,7 @@ import { push } from '../services/push.service';
 import { tray } from '../services/tray.service';
 import { asFailure } from '../utils/failure';
 import { cancelAll, createSignal } from '../utils/signal';
+import { serverNow } from './clockStore';
 import { forgetting, refetching } from './storeSignals';
 import { showToast } from './toastStore';
 
@@ -36,11 +37,12 @@ const seen = () =>
 export const boilerWanted = createSignal<string>();
 
 async function show(notification: UserNotification) {
-  if ((await push.hasShown(notification)) || (await tray.show(notification))) return;
-  const { title, body, deviceId } = notification;
-  const open = (id: string) => ({
+  const { id, at, title, body, deviceId } = notification;
+  if (await push.hasShown(id, serverNow() - Date.parse(at))) return;
+  if (await tray.show(notification)) return;
+  const open = (wanted: string) => ({
     label: t('notifications.open'),
-    onPress: () => boilerWanted.emit(id),
+    onPress: () => boilerWanted.emit(wanted),
   });
   showToast({
     tone: 'info',

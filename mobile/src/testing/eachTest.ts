@@ -7,9 +7,12 @@ import { system } from './fakeNotifications';
 import { fakePhone } from './fakePhone';
 import { server } from './fakeServer';
 
+/** Years ahead of the server's, so that any use of the phone's own clock shows. */
+const WRONG_PHONE_CLOCK = Date.UTC(2099, 0, 1);
+
 // Time passes only when a test says so, or while it waits with `findBy…` or `waitFor`.
 beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+  jest.useFakeTimers({ now: WRONG_PHONE_CLOCK, doNotFake: ['nextTick', 'queueMicrotask'] });
   jest.clearAllMocks();
   fakePhone.reset();
   server.reset();

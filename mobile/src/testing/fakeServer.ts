@@ -1,6 +1,6 @@
 import { SERVER_TIME_HEADER, type PayloadOf } from '@boiler/shared/contract/common';
 import { ERROR_STATUS, type ErrorCode } from '@boiler/shared/contract/error';
-import { LIVE_PROTOCOL, type LiveUpdate } from '@boiler/shared/contract/live';
+import { LIVE_HEARTBEAT_MS, LIVE_PROTOCOL, type LiveUpdate } from '@boiler/shared/contract/live';
 import { SAMPLE_INSTANT } from '@boiler/shared/testing/samples';
 import { fakePhone } from './fakePhone';
 
@@ -79,6 +79,7 @@ async function fakeFetch(address: string, { method = 'GET', headers, body, signa
 export const server = {
   requests: [] as SeenRequest[],
   socketBlocked: false,
+  heartbeats: true,
   now: () => Date.now() + clockOffsetMs,
 
   /** `answer` is a JSON body or a Reply, or a function of the request that gives one. */
@@ -97,8 +98,11 @@ export const server = {
   reset() {
     handlers.clear();
     sockets.clear();
-    Object.assign(server, { requests: [], socketBlocked: false });
+    Object.assign(server, { requests: [], socketBlocked: false, heartbeats: true });
     Object.assign(globalThis, { fetch: fakeFetch, WebSocket: FakeSocket });
     clockOffsetMs = Date.parse(SAMPLE_INSTANT) - Date.now();
+    setInterval(() => {
+      if (server.heartbeats) server.push('live:heartbeat', { now: server.now() });
+    }, LIVE_HEARTBEAT_MS);
   },
 };

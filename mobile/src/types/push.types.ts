@@ -1,4 +1,4 @@
-import type { PushSubscriptionBody, UserNotification } from '@boiler/shared/contract/notification';
+import type { PushSubscriptionBody } from '@boiler/shared/contract/notification';
 
 /** The way by which the server reaches this phone while the app is closed. */
 export interface Push {
@@ -6,5 +6,5 @@ export interface Push {
   subscribe: (vapidPublicKey: string) => Promise<PushSubscriptionBody | null>;
   unsubscribe: () => Promise<void>;
   /** Whether a push has put this in the tray already, past the app's own list of what it showed. */
-  hasShown: (notification: UserNotification) => Promise<boolean>;
+  hasShown: (id: string, ageMs: number) => Promise<boolean>;
 }
