@@ -37,6 +37,6 @@ export interface AccountTables {
   verification: { value: string; expiresAt: string };
   oauthClient: { id: string; clientId: string; redirectUris: string };
   oauthAccessToken: TokenRow;
-  oauthRefreshToken: TokenRow & { rotatedAt: string | null };
+  oauthRefreshToken: TokenRow & { rotatedAt: string | null; rotationReplayResponse: string | null };
   secrets: { name: string; value: string };
 }

@@ -1,5 +1,6 @@
 import { toInstant } from '@boiler/shared/clock';
 import { userChangesSchema, userSchema } from '@boiler/shared/contract/user';
+import { z } from 'zod';
 import type { Context } from '../context.ts';
 import { toFlag } from '../db/columns.ts';
 import { transact } from '../db/transact.ts';
@@ -36,7 +37,12 @@ export function registerMeRoutes(app: App, context: Context): void {
 
   app.delete(
     '/me',
-    { schema: { summary: 'Delete your account and the controllers that it owns' } },
+    {
+      schema: {
+        summary: 'Delete your account and the controllers that it owns',
+        response: { 204: z.undefined() },
+      },
+    },
     async ({ caller }, reply) => {
       await transact(context, (work) => deleteAccount(work, caller.userId));
       return reply.status(204).send();

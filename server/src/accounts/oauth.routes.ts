@@ -38,7 +38,7 @@ export function registerOAuthRoutes(app: App, context: Context, auth: Auth): voi
 
   app.post(
     OAUTH.signOutPath,
-    { schema: { summary: 'Sign this phone out' } },
+    { schema: { summary: 'Sign this phone out', response: { 204: z.undefined() } } },
     async ({ caller }, reply) => {
       await transact(context, (work) => endSignIn(work, caller));
       return reply.status(204).send();

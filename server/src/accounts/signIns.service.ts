@@ -46,7 +46,8 @@ export async function endSignIn(work: Work, { userId, signInId }: Caller): Promi
 /** The same for every phone, with the codes and reset links that could sign one in again. */
 export async function endAllSignIns(work: Work, userId: string): Promise<void> {
   await lockUser(work, userId);
-  for (const table of ['oauthRefreshToken', 'session', 'pushSubscriptions'] as const) {
+  // Sessions go first, which waits for a code exchange that is under way.
+  for (const table of ['session', 'oauthRefreshToken', 'pushSubscriptions'] as const) {
     await work.db.deleteFrom(table).where('userId', '=', userId).execute();
   }
   await work.db.deleteFrom('verification').where('value', '=', userId).execute();

@@ -25,7 +25,7 @@ const boilerPath = (deviceId: string) => `boiler/${deviceId}/status`;
 
 /** Sends each queued delivery at least once. Any number of servers can work on one queue. */
 export class Outbox {
-  private underWay = 0;
+  private readonly underWay = new Set<number>();
   private stopped = false;
   private readonly wake: () => void;
 
@@ -50,11 +50,11 @@ export class Outbox {
 
   private async startDue(): Promise<void> {
     if (this.stopped) return;
-    for (const delivery of await this.claim(MAX_UNDER_WAY - this.underWay)) {
-      this.underWay += 1;
+    for (const delivery of await this.claim(MAX_UNDER_WAY - this.underWay.size)) {
+      this.underWay.add(delivery.id);
       this.context.jobs.run('delivery', () =>
         this.attempt(delivery).finally(() => {
-          this.underWay -= 1;
+          this.underWay.delete(delivery.id);
           this.wake();
         }),
       );
@@ -68,6 +68,8 @@ export class Outbox {
       .selectFrom('deliveries')
       .select('id')
       .where('dueAt', '<=', now)
+      // A slow mail server can outlast a claim.
+      .$if(this.underWay.size > 0, (query) => query.where('id', 'not in', [...this.underWay]))
       .orderBy('attempts')
       .orderBy('id')
       .limit(limit)

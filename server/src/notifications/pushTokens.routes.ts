@@ -3,6 +3,7 @@ import {
   pushSubscriptionSchema,
   type PushSubscriptionBody,
 } from '@boiler/shared/contract/notification';
+import { z } from 'zod';
 import { holdSignIn } from '../accounts/signIns.service.ts';
 import type { Context } from '../context.ts';
 import { transact, type Work } from '../db/transact.ts';
@@ -48,11 +49,17 @@ async function subscribe(work: Work, caller: Caller, { endpoint, keys }: PushSub
 }
 
 export function registerPushTokenRoutes(app: App, context: Context, webPush: WebPush): void {
+  const response = { 204: z.undefined() };
+
   app.post(
     '/me/push-tokens',
     {
       config: { rateLimit: perMinute(60) },
-      schema: { summary: 'Register a Web Push subscription', body: pushSubscriptionSchema },
+      schema: {
+        summary: 'Register a Web Push subscription',
+        body: pushSubscriptionSchema,
+        response,
+      },
     },
     async ({ caller, body }, reply) => {
       const problem = webPush.problemWith(body);
@@ -64,7 +71,9 @@ export function registerPushTokenRoutes(app: App, context: Context, webPush: Web
 
   app.delete(
     '/me/push-tokens',
-    { schema: { summary: 'Unregister a Web Push subscription', body: pushEndpointSchema } },
+    {
+      schema: { summary: 'Unregister a Web Push subscription', body: pushEndpointSchema, response },
+    },
     async ({ caller, body }, reply) => {
       await context.db
         .deleteFrom('pushSubscriptions')

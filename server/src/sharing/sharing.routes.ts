@@ -76,6 +76,7 @@ export function registerSharing(app: App, context: Context): void {
         params,
         querystring: shareRequestSchema.partial(),
         body: shareRequestSchema.partial().nullish(),
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

@@ -8,6 +8,9 @@ import { onTestFinished } from 'vitest';
 
 const { decrypt } = createRequire(import.meta.url)('http_ece');
 
+/** The server options that let it call such a receiver. */
+export const PUSH_ON_LOOPBACK = { pushNetworks: ['127.0.0.1'] };
+
 /** A push service and a phone in one: it listens on loopback and decrypts what arrives. */
 export async function openPushReceiver() {
   const key = createECDH('prime256v1');
@@ -30,7 +33,7 @@ export async function openPushReceiver() {
       const secrets = { version: 'aes128gcm', privateKey: key, authSecret: auth };
       const notification = JSON.parse(decrypt(Buffer.concat(chunks), secrets).toString());
       if (receiver.answer === 201) receiver.accepted.push(notification);
-      response.writeHead(receiver.answer).end();
+      response.writeHead(receiver.answer, { location: '/message' }).end();
     });
   });
   server.on('connection', () => (receiver.connections += 1));
