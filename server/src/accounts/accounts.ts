@@ -30,6 +30,12 @@ export interface Accounts {
 
 const tokensSchema = z.object({ access_token: z.string(), refresh_token: z.string() });
 
+/** NUL is dropped, as it is from JSON bodies: PostgreSQL cannot store it. */
+const parseForm = (text: string) =>
+  Object.fromEntries(
+    [...new URLSearchParams(text)].map(([name, value]) => [name, value.replaceAll('\0', '')]),
+  );
+
 const issueTokens = (context: Context, auth: Auth, email: string) =>
   transactWithAuth(context, async (work) => {
     const { id: userId } = await ensureAccount(work, emailSchema.parse(email));
@@ -52,7 +58,7 @@ export async function registerAccounts(
     forms.addContentTypeParser<string>(
       'application/x-www-form-urlencoded',
       { parseAs: 'string' },
-      (_request, text, done) => done(null, Object.fromEntries(new URLSearchParams(text))),
+      (_request, text, done) => done(null, parseForm(text)),
     );
     registerOAuthRoutes(forms, context, auth);
     await forms.register((pages: App, _options, done) => {

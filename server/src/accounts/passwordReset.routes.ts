@@ -1,9 +1,9 @@
+import { HOUR_MS } from '@boiler/shared/clock';
 import { emailSchema } from '@boiler/shared/contract/common';
 import { isAPIError } from 'better-auth/api';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
 import type { App } from '../http/http.types.ts';
-import { perMinute } from '../http/rateLimits.ts';
 import { transactWithAuth, type Auth } from './oauthProvider.ts';
 import { FORM_ROUTE, formHandler, PAGE_ROUTE, queryOf, sendPage } from './pages/browser.ts';
 import {
@@ -18,7 +18,10 @@ import { PAGE_PATHS } from './pages/paths.ts';
 import { passwordSchema } from './password.ts';
 
 /** Each request can put a mail in someone else's inbox. */
-const MAILING_ROUTE = { ...PAGE_ROUTE, config: { public: true, rateLimit: perMinute(5) } };
+const MAILING_ROUTE = {
+  ...PAGE_ROUTE,
+  config: { public: true, rateLimit: { max: 10, timeWindow: HOUR_MS } },
+};
 
 const requestSchema = z.object({ email: emailSchema });
 const newPasswordSchema = z.object({ token: z.string().default(''), password: passwordSchema });

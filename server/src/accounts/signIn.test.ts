@@ -171,6 +171,14 @@ describe('sign-up', () => {
     expect(body).toMatchObject({ id: device.id, role: 'shared' });
   });
 
+  it('keeps the name as it was typed, but for what a database cannot hold', async () => {
+    const server = await TestServer.start({ openSignUp: true });
+    const fields = { ...CREDENTIALS, name: ' Właściciel & <syn>\0 ' };
+    const { tokens } = await signInThrough(server.url, 'sign-up', fields);
+    const { displayName } = await new TestClient(server, tokens!.accessToken).read('/me');
+    expect(displayName).toBe('Właściciel & <syn>');
+  });
+
   it('refuses an invitation that has expired', async () => {
     const household = await startHousehold();
     const invitation = await inviteGuest(household);

@@ -74,9 +74,10 @@ export function watchContact(context: Context): void {
   // While the server or its database was away, the silence was ours and not the controllers'.
   let listeningSince = clock.monotonic();
   jobs.repeat('contact watch', SWEEP_MS, async () => {
-    if (clock.monotonic() - listeningSince < SILENCE_MS) return;
     try {
-      for (const { deviceId } of await selectNewlySilent(db, clock.now()).execute()) {
+      const silent = await selectNewlySilent(db, clock.now()).execute();
+      if (clock.monotonic() - listeningSince < SILENCE_MS) return;
+      for (const { deviceId } of silent) {
         await transact(context, (work) => announceSilence(work, deviceId));
       }
     } catch (error) {

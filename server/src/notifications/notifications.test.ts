@@ -154,9 +154,9 @@ describe('a silent boiler', () => {
     const { server, owner, controller } = await startHousehold({ logLevel: 'silent' });
     await controller.disconnect();
     const outage = failDatabaseAfter(0);
-    await server.advance(15 * MINUTE_MS);
+    await server.advance(19 * MINUTE_MS);
     outage.end();
-    await server.advance(MINUTE_MS);
+    await server.advance(9 * MINUTE_MS);
     expect(await kindsFor(owner)).toEqual([]);
   });
 

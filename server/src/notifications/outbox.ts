@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@boiler/shared/clock';
 import type { UserNotification } from '@boiler/shared/contract/notification';
+import { OAUTH } from '@boiler/shared/contract/user';
 import type { Selectable } from 'kysely';
 import type { Context } from '../context.ts';
 import { selectNotifications, toNotification } from './notifications.queries.ts';
@@ -21,6 +22,7 @@ type Delivery = Selectable<DeliveryRow>;
 const retryDelayMs = (attempts: number) =>
   Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (attempts - 1));
 
+const APP_SCHEME = new URL(OAUTH.nativeRedirectUri).protocol;
 const boilerPath = (deviceId: string) => `boiler/${deviceId}/status`;
 
 /** Sends each queued delivery at least once. Any number of servers can work on one queue. */
@@ -126,7 +128,7 @@ export class Outbox {
 
     // Android opens `url` on a tap, without running the app's code first.
     const { deviceId } = notification;
-    const url = deviceId ? `boilermonitoring://${boilerPath(deviceId)}` : undefined;
+    const url = deviceId ? `${APP_SCHEME}//${boilerPath(deviceId)}` : undefined;
     if ((await this.webPush.send({ endpoint, keys }, { ...notification, url })) === 'gone') {
       await db.deleteFrom('pushSubscriptions').where('endpoint', '=', endpoint).execute();
     }

@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, toInstant } from '@boiler/shared/clock';
 import { commandActionSchema } from '@boiler/shared/contract/command';
-import {
-  LIVE_CLOSE,
-  LIVE_PATH,
-  LIVE_PROTOCOL,
-  liveUpdateSchema,
-} from '@boiler/shared/contract/live';
+import { LIVE_CLOSE, liveUpdateSchema } from '@boiler/shared/contract/live';
 import { emptyWeek } from '@boiler/shared/contract/schedule';
 import { SAMPLE_INSTANT } from '@boiler/shared/testing/samples';
 import { describe, expect, it } from 'vitest';
@@ -14,7 +9,6 @@ import { openPushReceiver, PUSH_ON_LOOPBACK } from '../notifications/testing/pus
 import { TestClient } from '../testing/testClient.ts';
 import { reportedAlarm, TEST_CODE } from '../testing/testController.ts';
 import { startHousehold } from '../testing/testServer.ts';
-import { TestSocket } from '../testing/testSocket.ts';
 import { addGuest } from './testing/guests.ts';
 
 const PEOPLE = ['owner', 'shared', 'revoked', 'stranger'] as const;
@@ -161,14 +155,15 @@ describe('every route', () => {
 
 describe('every socket', () => {
   it('live: tells members everything, a revoked user only that, and a stranger nothing', async () => {
-    const { owner, controller, device, path, sockets, clock } = await startNeighbourhood();
+    const { owner, controller, path, sockets, clock } = await startNeighbourhood();
     await owner.patch(path, { name: 'Cellar' });
     await owner.put(`${path}/schedules/ch`, { id: randomUUID(), days: emptyWeek(), revision: 0 });
     await controller.answerNext();
     await owner.post(`${path}/refills`, { id: randomUUID(), kg: 15 });
     await controller.report({}, { backlog: true, at: clock.now() - HOUR_MS });
     await controller.report({ boilerTempC: 71 }, { alarms: [reportedAlarm({ id: 'alarm-2' })] });
-    await owner.delete(`/devices/${device.id}`);
+    await sockets[0]!.next('history:filled');
+    await owner.delete(path);
 
     const aboutDevice = (type: string) => !type.startsWith('live:');
     const everything = liveUpdateSchema.options
@@ -186,10 +181,8 @@ describe('every socket', () => {
 
   it('live: closes on a token that is nobody’s', async () => {
     const { server, controller } = await startHousehold();
-    const socket = await TestSocket.open(server.url + LIVE_PATH, liveUpdateSchema);
-    socket.send('live:hello', { protocol: LIVE_PROTOCOL, accessToken: controller.secret });
-    expect(await socket.closed).toBe(LIVE_CLOSE.unauthorized);
-    expect(socket.frames).toEqual([]);
+    const watching = new TestClient(server, controller.secret).watch();
+    await expect(watching).rejects.toThrow(`closed with ${LIVE_CLOSE.unauthorized}`);
   });
 
   it('link: takes no person’s token in place of the controller’s secret', async () => {

@@ -5,10 +5,6 @@ import { perMinute } from '../../http/rateLimits.ts';
 import type { Html } from './html.ts';
 import type { PageState } from './pages.ts';
 
-/** There is no `form-action`: browsers apply it to the redirect back to the app as well. */
-const CONTENT_POLICY =
-  "default-src 'none'; script-src 'self'; style-src 'self'; img-src 'self'; base-uri 'none'; frame-ancestors 'none'";
-
 export const PAGE_ROUTE = { config: { public: true }, schema: { hide: true } };
 /** For each address: far more than a household types, and far fewer than guessing needs. */
 export const FORM_ROUTE = { ...PAGE_ROUTE, config: { public: true, rateLimit: perMinute(30) } };
@@ -17,11 +13,7 @@ export const FORM_ROUTE = { ...PAGE_ROUTE, config: { public: true, rateLimit: pe
 export const queryOf = ({ url }: FastifyRequest) => /\?(.*)/.exec(url)?.[1] ?? '';
 
 export const sendPage = (reply: FastifyReply, page: Html) =>
-  reply
-    .type('text/html; charset=utf-8')
-    .header('content-security-policy', CONTENT_POLICY)
-    .header('cache-control', 'no-store')
-    .send(page.markup);
+  reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(page.markup);
 
 /** What is wrong with a posted form, by field name. */
 export class FormProblems extends ApiError {

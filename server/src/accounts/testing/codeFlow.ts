@@ -11,7 +11,7 @@ export const postForm = (url: string | URL, fields: Record<string, string>) =>
 async function requestTokens(serverUrl: string, fields: Record<string, string>) {
   const form = { client_id: OAUTH.clientId, ...fields };
   const response = await postForm(serverUrl + OAUTH.tokenPath, form);
-  const body: any = await response.json();
+  const body = await response.json();
   return {
     status: response.status,
     error: body.error,

@@ -1,7 +1,12 @@
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import type { Readable } from 'node:stream';
 
 const { SMTPServer } = createRequire(import.meta.url)('smtp-server');
+
+interface Session {
+  envelope: { rcptTo: { address: string }[] };
+}
 
 export interface ReceivedMail {
   to: string[];
@@ -18,18 +23,17 @@ function decodeQuotedPrintable(body: string) {
 
 /** A real SMTP server on loopback that keeps what it is given. */
 export async function openMailbox() {
-  const mailbox = { refusing: false, refusals: 0, mails: [] as ReceivedMail[] };
+  const mailbox = { refusing: false, mails: [] as ReceivedMail[] };
 
-  async function receive(stream: any, session: any) {
+  async function receive(stream: Readable, { envelope }: Session) {
     const message = Buffer.concat(await stream.toArray()).toString();
     if (mailbox.refusing) {
-      mailbox.refusals += 1;
       throw Object.assign(new Error('Try again later'), { responseCode: 451 });
     }
     const [headers = '', ...paragraphs] = message.split('\r\n\r\n');
     const body = paragraphs.join('\r\n\r\n');
     mailbox.mails.push({
-      to: session.envelope.rcptTo.map(({ address }: { address: string }) => address),
+      to: envelope.rcptTo.map(({ address }) => address),
       headers,
       text: headers.includes('quoted-printable') ? decodeQuotedPrintable(body) : body,
     });
@@ -39,7 +43,7 @@ export async function openMailbox() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
-    onData: (stream: unknown, session: unknown, done: (error?: unknown) => void) =>
+    onData: (stream: Readable, session: Session, done: (error?: unknown) => void) =>
       void receive(stream, session).then(() => done(), done),
   });
   // A server that a test kills leaves its connection half-way.
