@@ -96,7 +96,7 @@ async function serve(
   atClose(() => app.close());
   if (metricsToken) {
     const { registerMetrics } = await import('./operations/metrics.ts');
-    registerMetrics(app, context, metricsToken);
+    registerMetrics(app, context, metricsToken, { links, phones });
   }
   const accounts = await registerAccounts(app, context, {
     openSignUp: options.openSignUp ?? standIn !== undefined,

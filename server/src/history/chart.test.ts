@@ -61,7 +61,9 @@ describe('a chart', () => {
   });
 
   it('keeps a falling series falling while another rises', () => {
-    const { points } = draw(every10s(5000, (i) => ({ boilerTempC: i / 100, dhwTempC: -i / 100 })));
+    const { points } = draw(
+      every10s(5000, (i) => ({ boilerTempC: i / 10, dhwTempC: 500 - i / 10 })),
+    );
     const [rising, falling] = [points.map((p) => p.boilerTempC!), points.map((p) => p.dhwTempC!)];
     expect(rising).toEqual(rising.toSorted((a, b) => a - b));
     expect(falling).toEqual(falling.toSorted((a, b) => b - a));

@@ -33,6 +33,8 @@ export function registerHistory(app: App, context: Context): void {
         querystring: historyQuerySchema,
         response: { 200: historySchema },
       },
+      // The points hold nothing to strip, and checking 500 of them would double the answer's time.
+      serializerCompiler: () => (history) => JSON.stringify(history),
     },
     async (request) => {
       const device = await deviceFor(context.db, request, 'view');

@@ -26,26 +26,33 @@ const SENSORS: Sensor[] = [
   'mixer6',
 ];
 
-/** A value for each series. Those missing from the end are null. */
+/**
+ * A value for each series; those missing from the end are null. They are in tenths, because JSON
+ * writes and reads whole numbers several times faster than fractions.
+ */
 export type Values = (number | null)[];
 
 /** One reading as the history stores it. */
 export type Sample = [at: number, mode: Mode, values: Values];
 
+const toTenths = (value: number | null = null) => (value === null ? null : Math.round(value * 10));
+const fromTenths = (tenths: number | null = null) => (tenths === null ? null : tenths / 10);
+
 export function sampleOf(state: OperatingState, at: number): Sample {
-  const values = FIELDS.map((field) => state[field]);
-  for (const sensor of SENSORS) values.push(state.sensors[sensor] ?? null);
+  const values = FIELDS.map((field) => toTenths(state[field]));
+  for (const sensor of SENSORS) values.push(toTenths(state.sensors[sensor]));
   while (values.at(-1) === null) values.pop();
   return [at, state.mode, values];
 }
 
-export const powerIn = (values: Values) => values[FIELDS.indexOf('powerPct')] ?? null;
+export const powerIn = (values: Values) => fromTenths(values[FIELDS.indexOf('powerPct')]);
 
 export function measurementsOf(values: Values): Measurements {
-  const fields = FIELDS.map((field, place) => [field, values[place] ?? null]);
-  const sensors = SENSORS.flatMap((sensor, place) => {
-    const value = values[FIELDS.length + place] ?? null;
-    return value === null ? [] : [[sensor, value] as const];
+  const measurements = { sensors: {} } as Measurements;
+  FIELDS.forEach((field, place) => (measurements[field] = fromTenths(values[place])));
+  SENSORS.forEach((sensor, place) => {
+    const value = fromTenths(values[FIELDS.length + place]);
+    if (value !== null) measurements.sensors[sensor] = value;
   });
-  return { ...Object.fromEntries(fields), sensors: Object.fromEntries(sensors) } as Measurements;
+  return measurements;
 }

@@ -19,6 +19,7 @@ describe('metrics', () => {
       expect.arrayContaining([
         'boiler_reports_stored_total 1',
         'boiler_devices 1',
+        'boiler_open_sockets{peer="controller"} 1',
         'boiler_http_request_duration_seconds_count{method="GET",route="/devices/:id/status",status="200"} 1',
       ]),
     );

@@ -35,6 +35,24 @@ function watchReports({ hooks }: Context, registry: Registry): void {
   });
 }
 
+interface OpenSockets {
+  links: { size: number };
+  phones: { size: number };
+}
+
+function watchSockets({ links, phones }: OpenSockets, registry: Registry): void {
+  new Gauge({
+    name: 'boiler_open_sockets',
+    help: 'Controllers and apps that are connected to this server.',
+    labelNames: ['peer'],
+    registers: [registry],
+    collect() {
+      this.set({ peer: 'controller' }, links.size);
+      this.set({ peer: 'app' }, phones.size);
+    },
+  });
+}
+
 const COUNTED_TABLES = [
   ['devices', 'boiler_devices', 'Paired controllers.'],
   ['silentDevices', 'boiler_devices_silent', 'Controllers whose owners were told of no contact.'],
@@ -57,11 +75,17 @@ function watchTables({ db }: Context, registry: Registry): void {
 }
 
 /** Serves Prometheus metrics to whoever has the token. It must come before the routes that it times. */
-export function registerMetrics(app: App, context: Context, token: string): void {
+export function registerMetrics(
+  app: App,
+  context: Context,
+  token: string,
+  sockets: OpenSockets,
+): void {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
   watchRequests(app, registry);
   watchReports(context, registry);
+  watchSockets(sockets, registry);
   watchTables(context, registry);
 
   const expected = digestOf(`Bearer ${token}`);
