@@ -85,12 +85,6 @@ export async function forgetStalePairings({ db, now }: Work): Promise<void> {
     .where('linkId', 'is', null)
     .where('greetedAt', '<', now - FORGET_AFTER_MS)
     .where('windowClosesAt', '<', now)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('devices').select('id').whereRef('devices.serial', '=', 'controllers.serial'),
-        ),
-      ),
-    )
+    .where('serial', 'not in', db.selectFrom('devices').select('serial'))
     .execute();
 }

@@ -15,10 +15,15 @@ export async function administer(statement: string): Promise<void> {
   await client.query(statement).finally(() => client.end());
 }
 
+export function freshFolder(): string {
+  const folder = mkdtempSync(join(tmpdir(), 'boiler-server-'));
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
 /** An empty data folder and database, which go when the test ends. */
 export async function freshLocation(): Promise<DatabaseLocation> {
-  const dataDir = mkdtempSync(join(tmpdir(), 'boiler-server-'));
-  onTestFinished(() => rmSync(dataDir, { recursive: true, force: true }));
+  const dataDir = freshFolder();
   if (!TEST_DATABASE_URL) return { dataDir };
 
   const name = `test_${randomUUID().replaceAll('-', '')}`;
