@@ -18,6 +18,7 @@ export const UNSUPPORTED_REASONS = {
   notFitted: 'This boiler does not have it fitted.',
   notOffered: 'This boiler does not let it be set from outside.',
   notEditableNow: 'The boiler does not allow it now. Weather control may be setting it.',
+  hotWaterOff: 'Hot water is switched off at the boiler.',
   unconfirmed: 'No safe way to set it on this boiler is known. Use its own panel.',
   rangeOutsideLimits: 'The boiler’s own range lies outside the app’s limits. Use its own panel.',
   clearAtBoiler: 'Clear this at the boiler.',

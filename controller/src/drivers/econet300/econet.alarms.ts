@@ -40,6 +40,10 @@ const FUEL_AND_ASH_MEANINGS: Record<number, Meaning> = {
   56: ['Linear drive jammed', 'Once the burner has cooled, clear its grate of clinker.'],
 };
 
+/** Some models begin a text with the number on their panel, which is not the code in the log. */
+const ownWords = (name: unknown) =>
+  textOf(name, 280)?.replace(/^Alarm (\d+) (.+)/, '$2 (panel no. $1)');
+
 const timeOf = (value: unknown) =>
   typeof value === 'string' ? localTimeOf(value.replace(' ', 'T')) : null;
 
@@ -58,7 +62,7 @@ export function readAlarmLog(log: unknown, names: unknown, model: string): Boile
     alarms.set(key, {
       key,
       code,
-      text: textOf(fieldsOf(names)[code], 300) ?? text,
+      text: ownWords(fieldsOf(names)[code]) ?? text,
       advice,
       active: entry.toDate === null,
       resettable: false,

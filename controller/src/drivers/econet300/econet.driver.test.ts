@@ -209,5 +209,9 @@ describe('writing to an ecoNET300', () => {
       ranges: { ch: null, dhw: null },
       unsupported: { boilerSet: 'notEditableNow', dhwSet: 'notFitted', summer: 'unconfirmed' },
     });
+
+    boiler.edits = { 2048: { value: 0, type: 4 } };
+    boiler.curr.tempCWU = 41;
+    expect((await driver.read()).description.capabilities.unsupported.dhwSet).toBe('hotWaterOff');
   });
 });

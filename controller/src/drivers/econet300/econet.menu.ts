@@ -1,7 +1,13 @@
 import { fieldsOf, itemsOf, numberOf, textOf, type Fields } from '../network/replyValues.ts';
 
 /** The numbered values that mean the same on every model. */
-export const IDS = { ch: 1280, dhw: 1281, displayedState: 1792, season: 2049 } as const;
+export const IDS = {
+  ch: 1280,
+  dhw: 1281,
+  displayedState: 1792,
+  hotWaterMode: 2048,
+  season: 2049,
+} as const;
 
 const CHOICE_UNIT = 31;
 const PARAMETER_ROW = 1;

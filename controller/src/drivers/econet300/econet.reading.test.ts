@@ -140,7 +140,7 @@ describe('the ecoNET300 alarm log', () => {
     expect((await driver.read()).alarms).toMatchObject([
       {
         code: 7,
-        text: 'Alarm 5 Nieudana próba',
+        text: 'Nieudana próba (panel no. 5)',
         advice: expect.stringContaining('pellets'),
         active: true,
         resettable: false,

@@ -45,8 +45,11 @@ export function ownRange(edits: unknown, circuit: Circuit): Range | null {
   return min === null || max === null ? null : { min, max };
 }
 
-const settable = (edits: unknown, circuit: Circuit): Settable =>
-  ownRange(edits, circuit) ?? (isFields(edits) ? 'notEditableNow' : 'notOffered');
+function settable(edits: unknown, circuit: Circuit): Settable {
+  if (!isFields(edits)) return 'notOffered';
+  const isTankOff = circuit === 'dhw' && numberOf(entryOf(edits, IDS.hotWaterMode).value) === 0;
+  return ownRange(edits, circuit) ?? (isTankOff ? 'hotWaterOff' : 'notEditableNow');
+}
 
 function capabilitiesOf(replies: EconetReplies): Capabilities {
   const { system, curr, knownEdits, seasonItem } = replies;
