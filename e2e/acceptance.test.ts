@@ -2,7 +2,7 @@ import type { Command } from '@boiler/shared/contract/command';
 import type { StatusSnapshot } from '@boiler/shared/contract/status';
 import type { Locator, Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { openTab, untilInstalled } from './support/app.ts';
+import { cacheOnDisk, openTab, untilInstalled } from './support/app.ts';
 import { expectAccessible } from './support/axe.ts';
 import { expect, test } from './support/fixtures.ts';
 import { CODE, SERIAL } from './support/standIn.ts';
@@ -113,7 +113,9 @@ test('check 8: falling below the low-pellet level notifies once, until the next 
   // At 10 g/s, 100 s of feeding are 1 kg, and 2 kg are a point of the 200 kg hopper.
   async function burnUntil(feederSecondsToday: number, levelPct: number) {
     await standIn.script({ feederSecondsToday });
-    await expect.poll(() => api('GET', `/devices/${boiler.id}/pellets`)).toMatchObject({ levelPct });
+    await expect
+      .poll(() => api('GET', `/devices/${boiler.id}/pellets`))
+      .toMatchObject({ levelPct });
   }
   const warnings = async () =>
     (await api<{ kind: string }[]>('GET', '/notifications')).filter(
@@ -181,6 +183,9 @@ test.describe('in airplane mode', () => {
     boiler,
   }) => {
     await untilInstalled(page);
+    // Writes go in order, so once a later one has begun, the reading above is safely stored.
+    await standIn.script({ snapshot: { roomTempC: 19.7 } });
+    await expect.poll(() => cacheOnDisk(page)).toContain('"roomTempC":19.7');
     await page.evaluate(() => {
       const tokens = JSON.parse(localStorage.getItem('tokens')!);
       localStorage.setItem('tokens', JSON.stringify({ ...tokens, access_token: 'expired' }));

@@ -31,5 +31,17 @@ export async function openTab(page: Page, name: string) {
 
 /** Resolves once the web app could be opened again without a network. */
 export async function untilInstalled(page: Page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await page.evaluate(async () => void (await navigator.serviceWorker.ready));
 }
+
+/** The bytes of the app's database, as text. A write shows here a moment after it shows on screen. */
+export const cacheOnDisk = (page: Page) =>
+  page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const folder = await root.getDirectoryHandle('expo-sqlite');
+    let text = '';
+    for await (const entry of folder.values()) {
+      if (entry.kind === 'file') text += await (await entry.getFile()).text();
+    }
+    return text;
+  });

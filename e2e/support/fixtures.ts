@@ -6,6 +6,8 @@ import { pairThroughApi, startStandIn, type Api, type StandIn } from './standIn.
 interface Fixtures {
   /** `test.use({ scripted: false })` gives the boiler its simulated past week. */
   scripted: boolean;
+  /** Off only for a test that throws in the page on purpose. */
+  failOnPageErrors: boolean;
   standIn: StandIn;
   /** The owner's API. Asking for it signs `page` in, and leaves it on the Device list. */
   api: Api;
@@ -24,6 +26,7 @@ function watchForErrors(context: BrowserContext) {
 
 export const test = base.extend<Fixtures>({
   scripted: [true, { option: true }],
+  failOnPageErrors: [true, { option: true }],
 
   async standIn({ scripted }, use) {
     const standIn = await startStandIn({ scripted });
@@ -33,10 +36,10 @@ export const test = base.extend<Fixtures>({
 
   baseURL: ({ standIn }, use) => use(standIn.url),
 
-  async context({ context }, use) {
+  async context({ context, failOnPageErrors }, use) {
     const expectNoErrors = watchForErrors(context);
     await use(context);
-    expectNoErrors();
+    if (failOnPageErrors) expectNoErrors();
   },
 
   async api({ page, standIn }, use) {

@@ -87,7 +87,7 @@ self.addEventListener('push', (event) => {
 });
 
 async function openBoiler(deviceId) {
-  const pages = await self.clients.matchAll({ type: 'window' });
+  const pages = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
   const app = pages.find(({ url }) => SCREENS.test(new URL(url).pathname));
   if (!app) return self.clients.openWindow(deviceId ? `/boiler/${deviceId}/status` : '/');
   if (deviceId) app.postMessage({ tappedDeviceId: deviceId });

@@ -1,7 +1,7 @@
 import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { alarmStore } from '../store/alarmStore';
 import { colors, radius, size, space } from '../theme';
 import type { TabName } from '../types/navigation.types';
@@ -9,9 +9,6 @@ import { CountBadge } from './ui/CountBadge';
 import { Row } from './ui/Row';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
-
-/** How much of the tab before the chosen one stays in view, to show that the bar scrolls. */
-const PEEK = 2 * size.target;
 
 interface Props extends Pick<MaterialTopTabBarProps, 'state' | 'navigation'> {
   deviceId: string;
@@ -22,12 +19,12 @@ export function DeviceTabBar({ deviceId, state, navigation }: Props) {
   const { t } = useTranslation();
   const alarmCount = alarmStore.useSelected([deviceId], (alarms) => alarms?.length ?? 0);
   const scroller = useRef<ScrollView>(null);
-  const [starts, setStarts] = useState<Record<number, number>>({});
+  const { width } = useWindowDimensions();
+  const [contentWidth, setContentWidth] = useState(0);
 
-  const chosenStart = starts[state.index] ?? 0;
-  useEffect(() => {
-    scroller.current?.scrollTo({ x: Math.max(0, chosenStart - PEEK), animated: false });
-  }, [chosenStart]);
+  // The bar scrolls from its start at the first tab to its end at the last.
+  const x = (Math.max(0, contentWidth - width) * state.index) / (state.routes.length - 1);
+  useEffect(() => scroller.current?.scrollTo({ x, animated: false }), [x]);
 
   return (
     <View style={styles.bar}>
@@ -35,6 +32,7 @@ export function DeviceTabBar({ deviceId, state, navigation }: Props) {
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
+        onContentSizeChange={setContentWidth}
         contentContainerStyle={styles.content}
       >
         <Row role="tablist" gap={0} style={styles.tabs}>
@@ -49,9 +47,6 @@ export function DeviceTabBar({ deviceId, state, navigation }: Props) {
                 aria-label={count > 0 ? t('devices.alarmsTab', { count }) : label}
                 aria-selected={chosen}
                 onPress={() => navigation.navigate(name)}
-                onLayout={({ nativeEvent: { layout } }) =>
-                  setStarts((known) => ({ ...known, [index]: layout.x }))
-                }
                 style={styles.tab}
               >
                 <Row gap={space.xs} style={styles.label}>

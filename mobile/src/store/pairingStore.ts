@@ -12,7 +12,7 @@ import { cancelAll } from '../utils/signal';
 import { deviceStore, keepDevice } from './deviceStore';
 
 export const ONLINE_WAIT_MS = 120 * SECOND_MS;
-/** The socket usually tells first, and the server limits how often a claim may be repeated. */
+/** The socket usually tells first. */
 const ASK_EVERY_MS = 3 * SECOND_MS;
 
 const claimAnswerSchema = deviceSchema.or(waitingClaimSchema);

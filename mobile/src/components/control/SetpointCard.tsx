@@ -3,6 +3,7 @@ import { clamp, SETPOINT_LIMITS_C, setpointRange } from '@boiler/shared/rules/ra
 import { shownSetpoint } from '@boiler/shared/rules/units';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useTempUnit } from '../../store/accountStore';
 import { sendCommand, useRequested } from '../../store/commandStore';
 import { colors } from '../../theme';
@@ -20,6 +21,8 @@ import { WaitingLine } from './WaitingLine';
 
 /** Longer than the gap between taps, so that 65 to 70 is one command and one write to the boiler. */
 const SETTLE_MS = 600;
+/** The name wraps down to this width before the stepper moves to a line of its own. */
+const NAME_WIDTH = 88;
 
 const COMMAND_TYPES = { ch: 'boilerSet', dhw: 'dhwSet' } as const;
 
@@ -31,6 +34,7 @@ export function SetpointCard({
 }: ControlProps & { circuit: Circuit }) {
   const { t } = useTranslation();
   const unit = useTempUnit();
+  const fontScale = useFontScale();
   const type = COMMAND_TYPES[circuit];
   const { payload, pending } = useRequested(device.id, type);
   const setC = payload?.setC ?? status[`${type}C`];
@@ -49,7 +53,7 @@ export function SetpointCard({
   return (
     <Card role="group" aria-label={name}>
       <Row spread>
-        <View style={styles.name}>
+        <View style={[styles.name, { flexBasis: NAME_WIDTH * fontScale }]}>
           <Text weight="bold" color={live ? colors.text : colors.secondary}>
             {name}
           </Text>
@@ -79,5 +83,5 @@ export function SetpointCard({
 }
 
 const styles = StyleSheet.create({
-  name: { flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,0 +1,145 @@
+import { OAUTH } from '@boiler/shared/contract/user';
+import type { Page } from '@playwright/test';
+import { cacheOnDisk, openTab, OWNER_EMAIL, signIn, untilInstalled } from './support/app.ts';
+import { expectAccessible } from './support/axe.ts';
+import { expect, test } from './support/fixtures.ts';
+import { expectTidyText } from './support/layout.ts';
+import { press } from './support/screens.ts';
+
+const chosenTab = (page: Page) => page.getByRole('tab', { selected: true });
+
+async function swipe(page: Page, fromX: number, toX: number) {
+  const touch = await page.context().newCDPSession(page);
+  const at = (x: number) => [{ x, y: 760 }];
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(fromX) });
+  for (let step = 1; step <= 10; step++) {
+    const x = fromX + ((toX - fromX) * step) / 10;
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(x) });
+  }
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('tabs swipe, each screen survives a reload, and Back leads to the list', async ({
+  page,
+  boiler,
+}) => {
+  await openTab(page, 'Control');
+  await swipe(page, 370, 20);
+  await expect(chosenTab(page)).toHaveText('Alarms');
+  await expect(page).toHaveURL(`/boiler/${boiler.id}/alarms`);
+  await expect(page.getByRole('switch')).toHaveCount(0);
+
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Controllers' })).toBeVisible();
+
+  await page.goto(`/boiler/${boiler.id}/control`);
+  await expect(page.getByRole('switch', { name: 'Boiler' })).toBeVisible();
+  await press(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'Controllers' })).toBeVisible();
+});
+
+test('signing in returns to the address that was opened, and refuses a stray answer', async ({
+  boiler,
+  anotherPhone,
+}) => {
+  const phone = await anotherPhone(`${OAUTH.webRedirectPath}?code=stray&state=unknown`);
+  await expect(phone.getByRole('alert')).toContainText('Signing in did not finish');
+  await expect(phone).toHaveURL('/');
+  await expectAccessible(phone);
+
+  await phone.goto(`/boiler/${boiler.id}/control`);
+  await signIn(phone, OWNER_EMAIL);
+  await expect(chosenTab(phone)).toHaveText('Control');
+});
+
+test('a second tab works, and signing out there clears the first', async ({
+  page,
+  context,
+  boiler,
+}) => {
+  await expect.poll(() => cacheOnDisk(page)).toContain(boiler.serial);
+  const second = await context.newPage();
+  await second.goto(`/boiler/${boiler.id}/control`);
+  await press(second, 'Raise boiler setpoint');
+  await expect(second.getByText(/Boiler setpoint changed/)).toBeVisible();
+
+  await second.goto('/settings');
+  await press(second, 'Sign out');
+  for (const tab of [second, page]) {
+    await expect(tab.getByRole('button', { name: 'Continue with account' })).toBeVisible();
+  }
+  await expect.poll(() => cacheOnDisk(page)).not.toContain(boiler.serial);
+});
+
+test('with the live socket blocked, commands and readings still arrive', async ({
+  page,
+  standIn,
+  boiler,
+}) => {
+  await page.routeWebSocket('**/live', (socket) => socket.close());
+  await page.goto(`/boiler/${boiler.id}/control`);
+  await page.getByRole('radio', { name: 'Summer' }).click();
+  await expect(page.getByText('Mode changed to Summer')).toBeVisible();
+
+  await standIn.script({ raiseAlarm: { code: 8, text: 'Ignition failed', resettable: true } });
+  await expect(page.getByRole('tab', { name: 'Alarms, 1 active' })).toBeVisible();
+});
+
+test('the header and Control fit a small phone, at twice the text size too', async ({
+  page,
+  context,
+  standIn,
+  boiler,
+}) => {
+  await standIn.script({ raiseAlarm: { code: 8, text: 'Ignition failed', resettable: true } });
+  await page.setViewportSize({ width: 360, height: 1600 });
+  await openTab(page, 'Control');
+  for (const tab of await page.getByRole('tab').all()) {
+    await expect(tab).toBeInViewport({ ratio: 1 });
+  }
+
+  const browser = await context.newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.goto(`/boiler/${boiler.id}/control`);
+  await expectTidyText(page.getByRole('switch', { name: 'Boiler' }));
+  await expectTidyText(page.getByRole('group', { name: 'Hot water setpoint' }));
+  await expectTidyText(page.getByRole('radiogroup', { name: 'Mode' }));
+
+  await page.goto(`/boiler/${boiler.id}/pellets`);
+  await expect(chosenTab(page)).toBeInViewport({ ratio: 0.95 });
+  await expect(page.getByRole('button', { name: 'Device settings' })).toBeInViewport({ ratio: 1 });
+});
+
+test('the service worker keeps no data, and prefers the server’s page to its own', async ({
+  page,
+  context,
+  standIn,
+  boiler,
+}) => {
+  await untilInstalled(page);
+  const browser = await context.newCDPSession(page);
+  expect((await browser.send('Page.getAppManifest')).errors).toEqual([]);
+  const { installabilityErrors } = await browser.send('Page.getInstallabilityErrors');
+  // A test's browser is a private one, which no site can be installed from.
+  expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+
+  const kept = await page.evaluate(async () => {
+    const cache = await caches.open((await caches.keys()).find((name) => name.startsWith('app'))!);
+    const headers = { 'content-type': 'text/html' };
+    await cache.put('/index.html', new Response('An older version', { headers }));
+    return (await cache.keys()).map(({ url }) => new URL(url).pathname);
+  });
+  expect(kept.filter((path) => !/\.(js|html|png|svg|ttf|wasm|webmanifest)$/.test(path))).toEqual(
+    [],
+  );
+  await page.reload();
+  await expect(page.getByRole('heading', { name: boiler.name })).toBeVisible();
+
+  await standIn.stop();
+  await expect(
+    page.getByText(/The server does not answer/).filter({ visible: true }),
+  ).toBeVisible();
+  await expect(page.evaluate(() => fetch('/health'))).rejects.toThrow();
+  await page.reload();
+  await expect(page.getByText('An older version')).toBeVisible();
+});
