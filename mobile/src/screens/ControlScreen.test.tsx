@@ -173,6 +173,12 @@ test('what a boiler cannot do is disabled with its reason', async () => {
   expect(screen.getByRole('radio', { name: /Auto/ })).toBeEnabled();
 });
 
+test('Auto is not offered to a boiler that can follow neither schedule', async () => {
+  const unsupported = { chSchedule: 'notOffered', dhwSchedule: 'notFitted' } as const;
+  await openControl({ device: { capabilities: sampleCapabilities({ unsupported }) } });
+  expect(screen.getByRole('radio', { name: /cannot follow a schedule/ })).toBeDisabled();
+});
+
 test('a setpoint outside the limits shows as it is, and the first step brings it in', async () => {
   await openControl({ snapshot: { boilerSetC: 40 } });
   expect(setpoint()).toHaveTextContent('40°');

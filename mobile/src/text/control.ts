@@ -19,6 +19,7 @@ export const control = {
     manual: 'Holds the setpoints all day',
     summer: 'Hot water only',
   },
+  noSchedules: 'This boiler cannot follow a schedule from the app.',
   noReading: 'No readings yet',
   noReadingHint: 'The controls appear once the controller has reported.',
 } as const;

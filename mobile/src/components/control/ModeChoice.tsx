@@ -16,6 +16,8 @@ export function ModeChoice({ device, status, live }: ControlProps) {
   const { payload, pending } = useRequested(device.id, 'controlMode');
   const chosen = payload?.mode ?? status.controlMode;
   const permitted = may(device.role, 'controlMode');
+  const { chSchedule, dhwSchedule } = device.capabilities.unsupported;
+  const noSchedules = chSchedule && dhwSchedule && t('control.noSchedules');
 
   return (
     <>
@@ -26,7 +28,8 @@ export function ModeChoice({ device, status, live }: ControlProps) {
       >
         {controlModeSchema.options.map((mode) => {
           const action = { type: 'controlMode', payload: { mode } } as const;
-          const refusal = refusalText(device, action);
+          const refusal =
+            refusalText(device, action) ?? (mode === 'auto' ? noSchedules : undefined);
           return (
             <ChoiceRow
               key={mode}
