@@ -11,9 +11,16 @@ function parsePort(text: string): number {
   throw new InvalidArgumentError(`A port is a whole number from 0 to ${HIGHEST_PORT}.`);
 }
 
-function parseFolder(text: string): string {
-  if (text.trim() === '') throw new InvalidArgumentError('Name a folder.');
-  return resolve(text);
+/** An empty host would mean every address, and an empty folder the current one. */
+function parseFilled(text: string): string {
+  if (text.trim() === '') throw new InvalidArgumentError('It cannot be empty.');
+  return text;
+}
+
+/** `pg` would take anything else as "use the defaults". Commander's own error would show the password. */
+function parseDatabaseUrl(text: string): string {
+  if (text === '' || /^postgres(ql)?:\/\/./.test(text)) return text;
+  throw new Error('The database’s address must look like postgres://user:password@host/database.');
 }
 
 /** For a switch that is also a variable, where merely being set must not mean yes. */
@@ -37,12 +44,15 @@ export const portOption = () =>
     .default(DEFAULT_PORT);
 
 export const hostOption = () =>
-  new Option('--host <address>', 'address to listen on').env('HOST').default('127.0.0.1');
+  new Option('--host <address>', 'address to listen on')
+    .env('HOST')
+    .argParser(parseFilled)
+    .default('127.0.0.1');
 
 export const dataDirOption = () =>
   new Option('--data-dir <folder>', 'where data is kept')
     .env('DATA_DIR')
-    .argParser(parseFolder)
+    .argParser((text) => resolve(parseFilled(text)))
     .default(join(homedir(), '.boiler-monitor'), '~/.boiler-monitor');
 
 export const publicUrlOption = () =>
@@ -51,9 +61,9 @@ export const publicUrlOption = () =>
     .argParser(parseWebAddress);
 
 export const databaseUrlOption = () =>
-  new Option('--database-url <url>', 'a PostgreSQL database to use in place of SQLite').env(
-    'DATABASE_URL',
-  );
+  new Option('--database-url <url>', 'a PostgreSQL database to use in place of SQLite')
+    .env('DATABASE_URL')
+    .argParser(parseDatabaseUrl);
 
 export const smtpUrlOption = () =>
   new Option('--smtp-url <url>', 'the mail server for invitations, resets and alarms').env(

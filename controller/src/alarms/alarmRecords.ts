@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@boiler/shared/clock';
 import type { ReportedAlarm } from '@boiler/shared/contract/link';
-import { instantIn } from '@boiler/shared/rules/calendar';
+import { instantOf } from '@boiler/shared/schedule/wallClock';
 import type { BoilerAlarm } from '../drivers/driver.types.ts';
 import type { AlarmRecord } from '../saved/state.types.ts';
 
@@ -28,10 +28,10 @@ export interface Sighting {
 
 /** The boiler's date as an instant, if it falls between the last read and this one. */
 function believable(local: string | null, { at, previousAt, timeZone }: Sighting): number | null {
-  if (local === null) return null;
-  const [date = '', time = ''] = local.split('T');
-  const [hour = NaN, minute = NaN, second = NaN] = time.split(':').map(Number);
-  const instant = instantIn(timeZone, date, hour) + (minute * 60 + second) * 1000;
+  const shown = Date.parse(`${local}Z`);
+  if (local === null || Number.isNaN(shown)) return null;
+  const minute = (shown % DAY_MS) / MINUTE_MS;
+  const instant = Math.round(instantOf(Math.floor(shown / DAY_MS), minute, timeZone));
   const earliest = previousAt === null ? at - OLDEST_ENTRY_MS : previousAt - CLOCK_TOLERANCE_MS;
   return instant >= earliest && instant <= at + CLOCK_TOLERANCE_MS ? Math.min(instant, at) : null;
 }

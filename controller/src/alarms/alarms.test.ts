@@ -51,7 +51,7 @@ describe('the record', () => {
     expect(see(later, [], { at })).toEqual([]);
   });
 
-  test.each(['2132-01-11T12:59:30', '2000-01-01T00:00:07'])(
+  test.each(['2132-01-11T12:59:30', '2000-01-01T00:00:07', '0000-00-00T00:00:00'])(
     'does not believe %s',
     (raisedLocal) => {
       const active = see([], [entry({ raisedLocal })], atFirst);

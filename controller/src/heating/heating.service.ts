@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@boiler/shared/clock';
 import { CIRCUITS, type Circuit } from '@boiler/shared/contract/common';
 import { overrideInForce } from '@boiler/shared/schedule/target';
 import type { Boiler, IsInTime } from '../boiler/boiler.service.ts';
-import { reasonFor } from '../commands/refusal.ts';
+import { reasonFor, Refusal } from '../commands/refusal.ts';
 import { messageOf, timeZoneOf, type ControllerContext } from '../context.ts';
 import type { BoilerState } from '../drivers/driver.types.ts';
 import type { Hold, Program } from '../saved/state.types.ts';
@@ -84,12 +84,13 @@ export class Heating {
 
   async setBase(read: BoilerState, circuit: Circuit, setC: number, isInTime: IsInTime) {
     const goal = this.goalFor(read, circuit, this.context.saved.value.program, setC);
-    if (!this.holdOf(circuit) && goal && isBase(goal)) {
-      if (read.circuits[circuit].settingC === setC) return read;
-      return this.boiler.write({ type: 'setpoint', circuit, setC }, isInTime);
-    }
+    if (!goal || this.baseOf(read, circuit) === null) throw new Refusal('unsupported');
 
-    const state = await this.moveTo(goal, read, circuit, isInTime);
+    let state = read;
+    if (!isBase(goal)) state = await this.moveTo(goal, read, circuit, isInTime);
+    else if (read.circuits[circuit].settingC !== setC) {
+      state = await this.boiler.write({ type: 'setpoint', circuit, setC }, isInTime);
+    }
     const hold = this.holdOf(circuit);
     if (hold) this.saveHold(circuit, { ...hold, baseC: setC });
     return state;

@@ -174,6 +174,18 @@ describe('the base setpoint', () => {
     expect(cloud.state).toMatchObject({ controlMode: 'manual', boilerSetC: 65, activeSetC: 65 });
   });
 
+  test('that could not be put back is written when the owner sets it again', async () => {
+    const { clock, cloud, boiler, passOffline } = await setUpPaired();
+    const until = toInstant(clock.now() + MINUTE_MS);
+    await cloud.run({ type: 'override', payload: { circuit: 'ch', setC: 80, until } });
+    boiler.meddleWithNextWrite(keepsOldValue);
+    await passOffline(10 * MINUTE_MS);
+    expect(cloud.state).toMatchObject({ boilerSetC: 65, activeSetC: 80, activeSource: 'boiler' });
+
+    expect(await cloud.run({ type: 'boilerSet', payload: { setC: 65 } })).toBeNull();
+    expect(boiler.settingsC.ch).toBe(65);
+  });
+
   test('is held while the clock is unconfirmed, once a start’s grace has passed', async () => {
     const { rig, clock, boiler } = await inAuto();
     await rig.crash();

@@ -1,4 +1,4 @@
-import { appendFileSync, readdirSync } from 'node:fs';
+import { appendFileSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY_MS, HOUR_MS } from '@boiler/shared/clock';
 import { sampleState } from '@boiler/shared/testing/samples';
@@ -36,6 +36,16 @@ test('a line torn by a power cut costs only its own report', () => {
   new Backlog(folder).add(report(2));
 
   expect(oldest(new Backlog(folder))).toEqual([0, 2]);
+});
+
+test('a file that someone deleted blocks nothing', () => {
+  const folder = temporaryFolder();
+  const backlog = new Backlog(folder);
+  backlog.add(report(0));
+  backlog.add(report(1, HOUR_MS));
+  rmSync(join(folder, '0.jsonl'));
+
+  expect(oldest(backlog)).toEqual([1]);
 });
 
 test('past about seven days, the oldest hours go', () => {

@@ -1,4 +1,4 @@
-import { appendFileSync, mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { appendFileSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY_MS, HOUR_MS } from '@boiler/shared/clock';
 import { reportSchema, type Report, type ReportKey } from '@boiler/shared/contract/link';
@@ -72,7 +72,9 @@ export class Backlog {
   }
 
   private readHour(hour: number): Report[] {
-    return readFileSync(this.pathOf(hour), 'utf8').split('\n').slice(1).flatMap(parseLine);
+    const path = this.pathOf(hour);
+    if (!existsSync(path)) return [];
+    return readFileSync(path, 'utf8').split('\n').slice(1).flatMap(parseLine);
   }
 
   private dropHour(hour: number): void {

@@ -23,10 +23,10 @@ export class SavedFile<Content extends object> {
 
   constructor(
     private readonly path: string,
-    schema: z.ZodType<Content>,
+    private readonly schema: z.ZodType<Content>,
     initial: () => Content,
   ) {
-    this.content = existsSync(path) ? this.load(schema) : this.store(initial());
+    this.content = existsSync(path) ? this.load() : this.store(initial());
   }
 
   get value(): Readonly<Content> {
@@ -39,19 +39,21 @@ export class SavedFile<Content extends object> {
   }
 
   private store(content: Content): Content {
+    // What the next start could not load must not be written.
+    this.schema.parse(content);
     const text = JSON.stringify({ version: FORMAT_VERSION, content });
     writeFileAtomic.sync(this.path, text, { mode: 0o600 });
     flushFolder(dirname(this.path));
     return content;
   }
 
-  private load(schema: z.ZodType<Content>): Content {
+  private load(): Content {
     const text = readFileSync(this.path, 'utf8');
     const { version, content } = this.orDamaged(() => envelopeSchema.parse(JSON.parse(text)));
     if (version > FORMAT_VERSION) {
       throw new Error(`${this.path} was written by a newer boiler-monitor. Update this one.`);
     }
-    return this.orDamaged(() => schema.parse(content));
+    return this.orDamaged(() => this.schema.parse(content));
   }
 
   private orDamaged<Parsed>(parse: () => Parsed): Parsed {
