@@ -3,7 +3,7 @@ import type { Hold } from '../saved/state.types.ts';
 import { isBase, periodOf, type Goal } from './goal.ts';
 
 /** A write that got no answer and has not shown by now is taken as lost. */
-export const SETTLE_MS = 2 * MINUTE_MS;
+const SETTLE_MS = 2 * MINUTE_MS;
 /** Further tries for one boundary, each only after a read has shown that the last one was lost. */
 export const RETRIES = 2;
 

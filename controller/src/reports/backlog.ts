@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { DAY_MS, HOUR_MS } from '@boiler/shared/clock';
 import { reportSchema, type Report, type ReportKey } from '@boiler/shared/contract/link';
 
-export const BACKLOG_SPAN_MS = 7 * DAY_MS;
+const BACKLOG_SPAN_MS = 7 * DAY_MS;
 /** With the unfinished hour at either end. */
 const MAX_HOURS = BACKLOG_SPAN_MS / HOUR_MS + 2;
 const HOUR_FILE = /^(\d+)\.jsonl$/;
