@@ -52,8 +52,17 @@ const config: ExpoConfig = {
     ],
     'react-native-wifi-reborn',
     'expo-background-task',
-    // The controller's hotspot speaks plain HTTP. The app refuses it for any server on the internet.
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          // The controller's hotspot speaks plain HTTP. The app refuses it for a server on the internet.
+          usesCleartextTraffic: true,
+          // notifee's core ships inside its package, where Gradle does not look by itself.
+          extraMavenRepos: ['../../../node_modules/@notifee/react-native/android/libs'],
+        },
+      },
+    ],
     // It uploads source maps to the project that SENTRY_ORG and SENTRY_PROJECT name.
     ...(SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
   ],

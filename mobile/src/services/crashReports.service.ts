@@ -4,6 +4,10 @@ import { buildConfig } from './config.service';
 export async function startCrashReports() {
   const { sentryDsn, version } = buildConfig;
   if (!sentryDsn) return;
-  const { startSentry } = await import('./sentry.service');
-  startSentry(sentryDsn, version);
+  try {
+    const { startSentry } = await import('./sentry.service');
+    startSentry(sentryDsn, version);
+  } catch (error) {
+    console.warn('The app carries on without crash reports.', error);
+  }
 }

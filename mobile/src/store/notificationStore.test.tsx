@@ -3,10 +3,11 @@ import type { UserNotification } from '@boiler/shared/contract/notification';
 import { SAMPLE_DEVICE_ID } from '@boiler/shared/testing/samples';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { holdCommands } from '../testing/fakeCommands';
 import { PUSH_ADDRESS, system } from '../testing/fakeNotifications';
 import { fakePhone } from '../testing/fakePhone';
 import { Reply, server } from '../testing/fakeServer';
-import { givenHousehold, pass, renderApp } from '../testing/renderApp';
+import { boilerPath, givenHousehold, pass, renderApp } from '../testing/renderApp';
 import { useNotificationStore } from './notificationStore';
 import { leave } from './sessionStore';
 import { forgetting } from './storeSignals';
@@ -111,6 +112,18 @@ test('without permission it comes as a toast that opens the boiler', async () =>
   fireEvent.press(screen.getByRole('button', { name: 'Open' }));
   await pass();
   expect(boilerIsOpen()).toBe(true);
+});
+
+test('a notification and a command’s result do not hide each other', async () => {
+  system.permission = 'denied';
+  const { resolve } = holdCommands();
+  await renderApp(boilerPath('control'));
+  fireEvent.press(screen.getByRole('switch', { name: 'Boiler' }));
+  await announce(raise('1', { title: 'Home', body: 'Risk of frost' }));
+  await resolve('accepted');
+
+  expect(screen.getByText('Home. Risk of frost')).toBeOnTheScreen();
+  expect(screen.getByText('Boiler switched off')).toBeOnTheScreen();
 });
 
 test.each(['granted', 'denied'] as const)('the list asks once, and keeps "%s"', async (answer) => {

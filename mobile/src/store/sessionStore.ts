@@ -31,7 +31,8 @@ async function enterWith(obtainGrant: () => Promise<SignInGrant | null> | SignIn
     const grant = await obtainGrant();
     if (!grant) return;
     await tokens.redeem(grant);
-    // The last person may have signed out in a tab that could not reach the cache.
+    // A late answer, or a tab that could not reach the cache, may have left the last person's data.
+    forgetting.emit(() => true);
     void cache.wipe();
   } catch (error) {
     setState({ failure: asFailure(error) });

@@ -6,12 +6,12 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-interface ToastState {
-  toast: Toast | null;
-}
+/** News from the boiler and the result of a tap often come together, and neither may hide the other. */
+export type ToastLane = 'news' | 'result';
 
-export const useToastStore = create<ToastState>(() => ({ toast: null }));
+export const useToastStore = create<Partial<Record<ToastLane, Toast>>>(() => ({}));
 
-export const showToast = (toast: Toast) => useToastStore.setState({ toast });
+export const showToast = (toast: Toast) =>
+  useToastStore.setState({ [toast.tone === 'info' ? 'news' : 'result']: toast });
 
-export const dismissToast = () => useToastStore.setState({ toast: null });
+export const dismissToast = (lane: ToastLane) => useToastStore.setState({ [lane]: undefined });

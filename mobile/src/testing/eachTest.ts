@@ -2,7 +2,7 @@ import '../text/i18n';
 import { cleanup } from '@testing-library/react-native';
 import { cache } from '../services/cache.service';
 import { forgetting } from '../store/storeSignals';
-import { dismissToast } from '../store/toastStore';
+import { useToastStore } from '../store/toastStore';
 import { system } from './fakeNotifications';
 import { fakePhone } from './fakePhone';
 import { server } from './fakeServer';
@@ -22,7 +22,7 @@ beforeEach(() => {
 afterEach(async () => {
   cleanup();
   jest.clearAllTimers();
-  dismissToast();
+  useToastStore.setState({}, true);
   forgetting.emit(() => true);
   await cache.wipe();
 });

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dismissToast, useToastStore, type Toast } from '../../store/toastStore';
+import { dismissToast, useToastStore, type ToastLane } from '../../store/toastStore';
 import { colors, radius, size, space } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -19,25 +19,28 @@ const TONES = {
 const LIFT = size.button + 2 * space.xl;
 
 export function ToastHost() {
-  const toast = useToastStore((state) => state.toast);
   const { bottom } = useSafeAreaInsets();
+  return (
+    <View aria-live="polite" style={[styles.host, { bottom: bottom + LIFT }]}>
+      <ToastPill lane="news" />
+      <ToastPill lane="result" />
+    </View>
+  );
+}
+
+function ToastPill({ lane }: { lane: ToastLane }) {
+  const toast = useToastStore((toasts) => toasts[lane]);
 
   useEffect(() => {
     if (!toast) return;
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(dismissToast, TONES[toast.tone].shownMs);
+    const timer = setTimeout(() => dismissToast(lane), TONES[toast.tone].shownMs);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [lane, toast]);
+  if (!toast) return null;
 
-  return (
-    <View aria-live="polite" style={[styles.host, { bottom: bottom + LIFT }]}>
-      {toast && <ToastPill {...toast} />}
-    </View>
-  );
-}
-
-function ToastPill({ tone, message, action }: Toast) {
+  const { tone, message, action } = toast;
   const { icon, color } = TONES[tone];
   return (
     <Row
@@ -53,7 +56,7 @@ function ToastPill({ tone, message, action }: Toast) {
           kind="quiet"
           label={action.label}
           onPress={() => {
-            dismissToast();
+            dismissToast(lane);
             action.onPress();
           }}
         />
@@ -68,6 +71,7 @@ const styles = StyleSheet.create({
     left: space.xl,
     right: space.xl,
     alignItems: 'center',
+    gap: space.md,
     pointerEvents: 'box-none',
   },
   pill: {
