@@ -1,23 +1,30 @@
 import type { ExpoConfig } from 'expo/config';
 import { withAppBuildGradle } from 'expo/config-plugins';
+import { z } from 'zod';
 import { version } from '../package.json';
 
-const { APP_ID = 'org.boilermonitoring.app', SERVER_URL, SENTRY_DSN = '' } = process.env;
-
-const PAGE_COLOR = '#0F172A';
+const { APP_ID, SERVER_URL, SENTRY_DSN } = z
+  .object({
+    APP_ID: z.string().default('org.boilermonitoring.app'),
+    SERVER_URL: z
+      .url({ protocol: /^https?$/ })
+      .transform((address) => new URL(address).origin)
+      .optional(),
+    SENTRY_DSN: z.string().default(''),
+  })
+  .parse(process.env);
 
 const config: ExpoConfig = {
   name: 'Boiler Monitoring',
   slug: 'boiler-monitoring',
   version,
   scheme: 'boilermonitoring',
-  userInterfaceStyle: 'dark',
   icon: './assets/icon.png',
-  backgroundColor: PAGE_COLOR,
   extra: { serverUrl: SERVER_URL, sentryDsn: SENTRY_DSN },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    userInterfaceStyle: 'dark',
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription: 'Used to send your Wi-Fi details to the boiler controller.',

@@ -28,16 +28,16 @@ export function WaitStep({ header, request, since, ...on }: Props) {
   const { t } = useTranslation();
   const [waiting, setWaiting] = useState(true);
 
-  const wait = useEffectEvent(async (signal: AbortSignal) => {
-    try {
-      const device = await awaitOnline(request, since, signal);
-      if (signal.aborted) return;
-      if (device) on.onOnline(device);
-      else setWaiting(false);
-    } catch (error) {
-      if (!signal.aborted) on.onRefused(asFailure(error));
-    }
-  });
+  const wait = useEffectEvent((signal: AbortSignal) =>
+    awaitOnline(request, since, signal).then(
+      (device) => {
+        if (signal.aborted) return;
+        if (device) on.onOnline(device);
+        else setWaiting(false);
+      },
+      (error: unknown) => !signal.aborted && on.onRefused(asFailure(error)),
+    ),
+  );
   useEffect(() => {
     if (!waiting) return;
     const leaving = new AbortController();
