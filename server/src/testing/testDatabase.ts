@@ -28,6 +28,7 @@ export async function freshLocation(): Promise<DatabaseLocation> {
 
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);
-  onTestFinished(() => administer(`drop database ${name} with (force)`));
+  // `with (force)` fails for an ordinary user whenever autovacuum is in the database.
+  onTestFinished(() => administer(`drop database ${name}`));
   return { dataDir, databaseUrl: new URL(`/${name}`, TEST_DATABASE_URL).href };
 }
