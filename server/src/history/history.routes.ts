@@ -10,6 +10,7 @@ import type { Context } from '../context.ts';
 import { deviceFor, deviceParamsSchema } from '../devices/access.ts';
 import { ApiError } from '../http/apiError.ts';
 import type { App } from '../http/http.types.ts';
+import { unchecked } from '../http/unchecked.ts';
 import { historyOf, todayOf } from './history.service.ts';
 import { recordHistory } from './recording.ts';
 
@@ -33,8 +34,7 @@ export function registerHistory(app: App, context: Context): void {
         querystring: historyQuerySchema,
         response: { 200: historySchema },
       },
-      // The points hold nothing to strip, and checking 500 of them would double the answer's time.
-      serializerCompiler: () => (history) => JSON.stringify(history),
+      serializerCompiler: unchecked,
     },
     async (request) => {
       const device = await deviceFor(context.db, request, 'view');

@@ -31,9 +31,9 @@ export async function ledgerOf(db: Db, deviceId: string): Promise<Ledger> {
   return row ? fromJson(row.ledger) : newLedger();
 }
 
-/** Plays all refills again. Needed only when something up to the latest of them has changed. */
-export async function replayRefills(db: Db, device: DeviceRow, ledger: Ledger): Promise<void> {
-  const refills = await db
+/** The owner's refills from an instant on, each with what was burnt since the one before. */
+function refillSteps(db: Db, deviceId: string, since: number) {
+  return db
     .with('steps', (query) =>
       query
         .selectFrom('refills')
@@ -44,7 +44,8 @@ export async function replayRefills(db: Db, device: DeviceRow, ledger: Ledger): 
             .over((window) => window.orderBy('at').orderBy('position'))
             .as('previousAt'),
         )
-        .where('deviceId', '=', device.id)
+        .where('deviceId', '=', deviceId)
+        .where('at', '>=', since)
         .where('sensed', '=', 0),
     )
     .selectFrom('steps')
@@ -53,7 +54,7 @@ export async function replayRefills(db: Db, device: DeviceRow, ledger: Ledger): 
       step
         .selectFrom('consumption')
         .select(TOTAL_KG.as('kg'))
-        .where('consumption.deviceId', '=', device.id)
+        .where('consumption.deviceId', '=', deviceId)
         .whereRef('consumption.at', '>=', 'steps.previousAt')
         .whereRef('consumption.at', '<', 'steps.at')
         .$asScalar()
@@ -63,10 +64,18 @@ export async function replayRefills(db: Db, device: DeviceRow, ledger: Ledger): 
     .orderBy('at')
     .orderBy('position')
     .execute();
+}
+
+/** Plays the refills again: all of them, unless what changed came after the last replay's end. */
+export async function replayRefills(db: Db, device: DeviceRow, ledger: Ledger, changedAt = 0) {
+  const start = ledger.afterRefill && ledger.afterRefill.at < changedAt ? ledger.afterRefill : null;
+  const refills = await refillSteps(db, device.id, start?.at ?? 0);
+  const steps = refills
+    .filter(({ at }) => at !== start?.at)
+    .map((refill) => ({ ...refill, setsLevel: refill.setsLevel === 1 }));
 
   const latest = refills.at(-1);
-  const steps = refills.map((refill) => ({ ...refill, setsLevel: refill.setsLevel === 1 }));
-  const stockKg = replayStock(steps, device.hopperCapacityKg);
+  const stockKg = replayStock(steps, device.hopperCapacityKg, start?.stockKg);
   ledger.afterRefill = latest ? { at: latest.at, stockKg } : null;
 }
 

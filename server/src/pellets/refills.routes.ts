@@ -6,6 +6,7 @@ import { deviceFor, deviceParamsSchema, lockedDeviceFor } from '../devices/acces
 import type { MemberDevice } from '../devices/devices.queries.ts';
 import { ApiError } from '../http/apiError.ts';
 import type { App } from '../http/http.types.ts';
+import { unchecked } from '../http/unchecked.ts';
 import { catchUp } from '../journal/journal.service.ts';
 import { selectRefills, toRefill } from './refills.queries.ts';
 import { deleteRefill, logRefill } from './refills.service.ts';
@@ -32,6 +33,7 @@ export function registerRefills(app: App, context: Context): void {
         params: deviceParamsSchema,
         response: { 200: refillSchema.array() },
       },
+      serializerCompiler: unchecked,
     },
     async (request) => {
       const { id } = await deviceFor(context.db, request, 'view');

@@ -56,7 +56,7 @@ export async function logRefill(
   await splitConsumptionAt(work, device.id, row.at);
 
   const ledger = await ledgerOf(work.db, device.id);
-  await replayRefills(work.db, device, ledger);
+  await replayRefills(work.db, device, ledger, row.at);
   const levelPct = (await figuresOf(work, device, ledger)).exactPct ?? 0;
   ledger.warning = setsLevel
     ? afterCorrection(ledger.warning, levelPct, device.lowPelletPct)
