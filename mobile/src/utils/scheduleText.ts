@@ -1,7 +1,8 @@
 import type { Range } from '@boiler/shared/contract/limits';
-import type { Interval, Override } from '@boiler/shared/contract/schedule';
+import type { Interval, Override, Schedule } from '@boiler/shared/contract/schedule';
 import type { TempUnit } from '@boiler/shared/contract/user';
 import { shownDifference } from '@boiler/shared/rules/units';
+import type { Conflict } from '@boiler/shared/schedule/draft';
 import { inTimeOrder } from '@boiler/shared/schedule/edit';
 import { GAP_SETBACK_C, gapTargetC } from '@boiler/shared/schedule/target';
 import { offsetAt } from '@boiler/shared/schedule/wallClock';
@@ -19,6 +20,10 @@ export const shortDayName = (day: Day) => calendarText(A_MONDAY + day, 'EEE');
 export const dayNames = (days: readonly Day[]) =>
   days.map(days.length === 1 ? dayName : shortDayName).join(', ');
 
+export const timesText = ({ start, end }: Interval) => `${start}–${end}`;
+
+export const spansText = (intervals: Interval[]) => inTimeOrder(intervals).map(timesText).join(' ');
+
 export const spokenInterval = ({ start, end, setC }: Interval, unit: TempUnit) =>
   t('schedules.spokenInterval', { start, end, value: spokenSetpoint(setC, unit) });
 
@@ -33,6 +38,11 @@ export function gapReason(baseC: number, range: Range, unit: TempUnit): string {
   const setback = shownDifference(GAP_SETBACK_C, unit);
   return t('schedules.gapWhy.setback', { base: setpointText(baseC, unit), setback });
 }
+
+export const conflictText = ({ updatedBy }: Schedule, { theirDays }: Conflict) => ({
+  title: t('schedules.conflict.title', { name: updatedBy ?? t('schedules.conflict.someone') }),
+  detail: t('schedules.conflict.changed', { days: dayNames(theirDays) }),
+});
 
 export const overrideName = (override: Override | null) =>
   t(`schedules.override.kind.${override?.kind ?? 'other'}`);

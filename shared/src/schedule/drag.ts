@@ -1,5 +1,5 @@
-import { STEP_MINUTES, type Edge } from './edit.ts';
-import { MINUTES_A_DAY, type Span } from './wallTime.ts';
+import { STEP_MINUTES } from './edit.ts';
+import { MINUTES_A_DAY, type Edge, type Span } from './wallTime.ts';
 
 // These run on the app's UI thread, for each movement of the finger.
 

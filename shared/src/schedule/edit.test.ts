@@ -6,13 +6,13 @@ import {
   copyDay,
   gapsOf,
   proposedInterval,
-  steppedEdge,
+  stepped,
 } from './edit.ts';
 import { canScald, staysLukewarm } from './hotWater.ts';
 import { STARTERS, starterWeek } from './starters.ts';
 import { anyDay, anyValidWeek, intervals, weekWith } from './testing/weeks.ts';
 import { faultsOf } from './validate.ts';
-import { describeSpan, spanOf, toWallTime, WEEKDAYS } from './wallTime.ts';
+import { describeSpan, WEEKDAYS } from './wallTime.ts';
 
 describe('Add', () => {
   test.each([
@@ -49,9 +49,11 @@ test.each([
   ['06:00-06:00', 'end', 1, '06:15'],
   ['22:00-06:00', 'end', -1, '05:45'],
   ['23:45-06:00', 'start', 1, null],
-] as const)('stepping %s by its %s, %i, gives %s', (text, edge, direction, time) => {
-  const minute = steppedEdge(spanOf(intervals(text)[0]!), edge, direction);
-  expect(minute === null ? null : toWallTime(minute)).toBe(time);
+  ['06:00-08:00@84', 'setC', 1, 85],
+  ['06:00-08:00@85', 'setC', 1, null],
+  ['06:00-08:00@5', 'setC', -1, null],
+] as const)('stepping %s by its %s, %i, gives %s', (text, part, direction, value) => {
+  expect(stepped(intervals(text)[0]!, part, direction)?.[part] ?? null).toBe(value);
 });
 
 test('the gaps are what no interval covers, whatever faults the day has', () => {

@@ -1,5 +1,6 @@
-import { MAX_INTERVALS_A_DAY } from '../contract/limits.ts';
+import { INTERVAL_RANGE_C, MAX_INTERVALS_A_DAY } from '../contract/limits.ts';
 import type { Interval, Week } from '../contract/schedule.ts';
+import { isWithin } from '../rules/ranges.ts';
 import {
   DAYS,
   intervalOf,
@@ -7,14 +8,15 @@ import {
   MINUTES_A_DAY,
   overlaps,
   spanOf,
+  toWallTime,
   type Day,
+  type Edge,
   type Span,
 } from './wallTime.ts';
 
 // An edit touches only what it names, and leaves each interval at its place in the day's list.
 
 export const STEP_MINUTES = 15;
-export type Edge = keyof Span;
 
 /** Morning, evening and midday: where most people put their first intervals. */
 const USUAL_SLOTS: Span[] = [
@@ -106,15 +108,25 @@ export function proposedInterval(intervals: Interval[], baseC: number): Interval
 }
 
 /** The next quarter of an hour; null where that would leave the day or reach the other edge. */
-export function steppedEdge(span: Span, edge: Edge, direction: 1 | -1): number | null {
+function steppedEdge(span: Span, edge: Edge, direction: 1 | -1): number | null {
   const round = direction > 0 ? Math.floor : Math.ceil;
   const minute = (round(span[edge] / STEP_MINUTES) + direction) * STEP_MINUTES;
-  const stepped = { ...span, [edge]: minute };
+  const moved = { ...span, [edge]: minute };
   const leavesTheDay =
-    stepped.start < 0 ||
-    stepped.start >= MINUTES_A_DAY ||
-    stepped.end <= 0 ||
-    stepped.end > MINUTES_A_DAY;
-  const collapses = lengthOf(span) > 0 && lengthOf(stepped) <= 0;
+    moved.start < 0 ||
+    moved.start >= MINUTES_A_DAY ||
+    moved.end <= 0 ||
+    moved.end > MINUTES_A_DAY;
+  const collapses = lengthOf(span) > 0 && lengthOf(moved) <= 0;
   return leavesTheDay || collapses ? null : minute;
+}
+
+/** One press of a stepper; null at its limit. */
+export function stepped(interval: Interval, part: keyof Interval, direction: 1 | -1): Interval | null {
+  if (part === 'setC') {
+    const setC = interval.setC + direction;
+    return isWithin(setC, INTERVAL_RANGE_C) ? { ...interval, setC } : null;
+  }
+  const minute = steppedEdge(spanOf(interval), part, direction);
+  return minute === null ? null : { ...interval, [part]: toWallTime(minute) };
 }

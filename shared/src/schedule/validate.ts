@@ -1,6 +1,6 @@
 import { MAX_INTERVALS_A_DAY } from '../contract/limits.ts';
 import type { Interval, Week } from '../contract/schedule.ts';
-import { DAYS, describeSpan, intervalsOn, spanOf, type Day, type Span } from './wallTime.ts';
+import { DAYS, describeSpan, intervalsOn, spanOf, type Day, type Edge, type Span } from './wallTime.ts';
 
 /** Intervals are named by their place in the day's list. In an overlap, `first` starts no later. */
 export type DayFault =
@@ -38,8 +38,11 @@ export function placesIn(fault: DayFault): number[] {
   return fault.kind === 'tooMany' ? [] : [fault.index];
 }
 
-export const isFaulty = (faults: DayFault[], index: number) =>
-  faults.some((fault) => placesIn(fault).includes(index));
+/** Which of an interval's times are at fault. In an overlap, those that reach into the other. */
+export const faultyEdges = (faults: DayFault[], index: number): Edge[] =>
+  faults
+    .filter((fault) => placesIn(fault).includes(index))
+    .map((fault) => (fault.kind === 'overlap' && fault.second === index ? 'start' : 'end'));
 
 /** A week without faults can be saved. Intervals may touch, and may come in any order. */
 export const faultsOf = (week: Week): Fault[] =>

@@ -19,6 +19,9 @@ export interface Span {
   end: number;
 }
 
+export type Edge = keyof Span;
+export const EDGES: Edge[] = ['start', 'end'];
+
 export function overlaps(first: Span, second: Span): boolean {
   'worklet';
   return Math.max(first.start, second.start) < Math.min(first.end, second.end);

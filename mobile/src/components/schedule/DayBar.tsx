@@ -3,7 +3,7 @@ import type { Interval } from '@boiler/shared/contract/schedule';
 import type { TempUnit } from '@boiler/shared/contract/user';
 import { clamp } from '@boiler/shared/rules/ranges';
 import { gapsOf, lengthOf } from '@boiler/shared/schedule/edit';
-import { faultsOfDay, isFaulty } from '@boiler/shared/schedule/validate';
+import { faultsOfDay, faultyEdges } from '@boiler/shared/schedule/validate';
 import { MINUTES_A_DAY, spanOf, type Span } from '@boiler/shared/schedule/wallTime';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useFontScale } from '../../hooks/useFontScale';
@@ -59,7 +59,7 @@ export function DayBar({ intervals, scale, tallest, labels, muted, now, reserved
   const blocks = intervals
     .map((interval, index) => ({
       ...shapeOf(drawnSpan(spanOf(interval)), interval.setC),
-      faulty: isFaulty(faults, index),
+      faulty: faultyEdges(faults, index).length > 0,
     }))
     .sort((a, b) => b.box.height - a.box.height);
   const gapSpans = gapsOf(intervals).sort((a, b) => lengthOf(b) - lengthOf(a));

@@ -1,0 +1,86 @@
+import { fixesFor, type FixKind } from '@boiler/shared/schedule/fixes';
+import type { Fault } from '@boiler/shared/schedule/validate';
+import { dayAfter, toWallTime } from '@boiler/shared/schedule/wallTime';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { DayEditor } from '../../hooks/useDayEditor';
+import { colors, size, space } from '../../theme';
+import { setpointText } from '../../utils/format';
+import { haptics } from '../../utils/haptics';
+import { dayName, timesText } from '../../utils/scheduleText';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { Icon, type IconName } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const FIX_ICONS: Record<FixKind, IconName> = {
+  endFirstEarlier: 'chevrons-left',
+  startSecondLater: 'chevrons-right',
+  makeRoom: 'scissors',
+  merge: 'link-2',
+  splitAtMidnight: 'scissors',
+  endAtMidnight: 'moon',
+  swapTimes: 'repeat',
+  lengthen: 'chevrons-right',
+  remove: 'trash-2',
+};
+
+/** Names a fault, and offers each way out of it with the times that it would give. */
+export function FaultCard({ editor, fault }: { editor: DayEditor; fault: Fault }) {
+  const { t } = useTranslation();
+  const { draft, scale, readOnly } = editor.week;
+  const { start, end } = 'span' in fault ? fault.span : { start: 0, end: 0 };
+  const nextDay = dayName(dayAfter(fault.day));
+
+  return (
+    <Card edge={colors.red} style={styles.card}>
+      <Row accessible role="alert" aria-live="assertive" style={styles.line}>
+        <Icon name="alert-circle" size={16} color={colors.red} />
+        <Text weight="bold" style={styles.words}>
+          {t(`dayEditor.fault.${fault.kind}`, { start: toWallTime(start), end: toWallTime(end) })}
+        </Text>
+      </Row>
+      {(readOnly ? [] : fixesFor(draft.days, fault)).map(({ kind, result, week }) => (
+        <Fragment key={kind}>
+          <Divider />
+          <Touchable
+            onPress={() => {
+              haptics.tap();
+              editor.edit(() => week);
+            }}
+            style={styles.line}
+          >
+            <Icon name={FIX_ICONS[kind]} size={16} color={colors.blue} />
+            <Row spread style={styles.words}>
+              <Text weight="bold" color={colors.blue} style={styles.name}>
+                {t(`dayEditor.fix.${kind}`, {
+                  nextDay,
+                  value: setpointText(result[0]?.setC ?? null, scale.unit),
+                })}
+              </Text>
+              <Text mono variant="hint" color={colors.secondary}>
+                {result.map(timesText).join('\n')}
+              </Text>
+            </Row>
+          </Touchable>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 0, paddingLeft: space.lg, paddingRight: space.lg },
+  line: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+  name: { flexShrink: 1 },
+});

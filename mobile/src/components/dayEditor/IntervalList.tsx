@@ -1,0 +1,48 @@
+import { placedInTimeOrder } from '@boiler/shared/schedule/edit';
+import { placesIn, type Fault } from '@boiler/shared/schedule/validate';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { DayEditor } from '../../hooks/useDayEditor';
+import { PARTS } from '../../hooks/useTypedEntry';
+import { space } from '../../theme';
+import { Overline } from '../ui/Overline';
+import { Row } from '../ui/Row';
+import { FaultCard } from './FaultCard';
+import { IntervalCard } from './IntervalCard';
+
+export function IntervalList({ editor }: { editor: DayEditor }) {
+  const { t } = useTranslation();
+  const rows = placedInTimeOrder(editor.intervals);
+  if (rows.length === 0) return null;
+
+  // A fault is shown under the last of its rows, so it never pushes the one being edited away.
+  const lastRowOf = (fault: Fault) => rows.findLast(({ index }) => placesIn(fault).includes(index));
+
+  return (
+    <View style={styles.list}>
+      <Row aria-hidden gap={0} style={styles.heads}>
+        {PARTS.map((part) => (
+          <Overline key={part} style={styles.head}>
+            {t(`dayEditor.part.${part}`)}
+          </Overline>
+        ))}
+      </Row>
+      {rows.map((row) => (
+        <View key={`${editor.day} ${row.index}`} style={styles.list}>
+          <IntervalCard editor={editor} {...row} />
+          {editor.faults
+            .filter((fault) => lastRowOf(fault) === row)
+            .map((fault) => (
+              <FaultCard key={placesIn(fault).join()} editor={editor} fault={fault} />
+            ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.md },
+  heads: { marginBottom: -space.xs, paddingHorizontal: space.sm },
+  head: { flex: 1, textAlign: 'center' },
+});

@@ -1,0 +1,43 @@
+import { MINUTE_MS } from '@boiler/shared/clock';
+import { isSwitchedOff, overrideInForce } from '@boiler/shared/schedule/target';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/useNow';
+import type { WeekEditor } from '../../hooks/useWeekEditor';
+import { sendCommand, useRequested } from '../../store/commandStore';
+import { useStatus } from '../../store/statusStore';
+import { setpointText } from '../../utils/format';
+import { boilerTimeText, overrideName } from '../../utils/scheduleText';
+import { ActionNotice } from './ActionNotice';
+
+export function ActiveOverride({ editor }: { editor: WeekEditor }) {
+  const { t } = useTranslation();
+  const { deviceId, circuit } = editor.key;
+  const now = useNow(MINUTE_MS);
+  const { data: status } = useStatus(deviceId);
+  const { payload, pending } = useRequested(deviceId, 'override', circuit);
+  if (!status) return null;
+
+  const accepted = payload && !pending ? payload : status.overrides[circuit];
+  const override = accepted && 'until' in accepted ? overrideInForce(accepted, now) : null;
+  if (!override) return null;
+
+  const isIdle = !status.boilerOn || isSwitchedOff(circuit, status.controlMode);
+  const end = {
+    label: t('schedules.override.end'),
+    busy: pending,
+    onPress: () =>
+      void sendCommand(deviceId, { type: 'override', payload: { circuit, cancel: true } }),
+  };
+  return (
+    <ActionNotice
+      tone={override.kind === 'boost' ? 'heat' : 'info'}
+      title={t('schedules.override.active', {
+        kind: overrideName(override),
+        value: setpointText(override.setC, editor.scale.unit),
+        time: boilerTimeText(override.until, now, editor.device.timeZone),
+      })}
+      detail={t(isIdle ? 'schedules.override.idleHint' : 'schedules.override.activeHint')}
+      action={editor.readOnly ? undefined : end}
+    />
+  );
+}
