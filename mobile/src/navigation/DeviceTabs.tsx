@@ -10,6 +10,7 @@ import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { AlarmsScreen } from '../screens/AlarmsScreen';
 import { ControlScreen } from '../screens/ControlScreen';
 import { PelletsScreen } from '../screens/PelletsScreen';
+import { SchedulesScreen } from '../screens/SchedulesScreen';
 import { StatusScreen } from '../screens/StatusScreen';
 import { deviceStore } from '../store/deviceStore';
 import type { ScreenProps, TabName, TabProps, TabRoutes } from '../types/navigation.types';
@@ -21,6 +22,7 @@ const TABS: [TabName, ComponentType<TabProps>][] = [
   ['Status', StatusScreen],
   ['Control', ControlScreen],
   ['Alarms', AlarmsScreen],
+  ['Schedules', SchedulesScreen],
   ['Pellets', PelletsScreen],
 ];
 

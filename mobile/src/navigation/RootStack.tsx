@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { AppSettingsScreen } from '../screens/AppSettingsScreen';
 import { CloudSettingsScreen } from '../screens/CloudSettingsScreen';
+import { DayEditorScreen } from '../screens/DayEditorScreen';
 import { DeviceListScreen } from '../screens/DeviceListScreen';
 import { DeviceSettingsScreen } from '../screens/DeviceSettingsScreen';
 import { InvitationScreen } from '../screens/InvitationScreen';
@@ -55,6 +56,12 @@ export function RootStack() {
         <Stack.Screen name="Pairing" component={PairingScreen} />
         <Stack.Screen name="WifiSetup" component={WifiSetupScreen} />
         <Stack.Screen name="Device" component={DeviceTabs} />
+        <Stack.Screen
+          name="DayEditor"
+          component={DayEditorScreen}
+          // A drag along the timeline must not be taken for a swipe back.
+          options={{ gestureEnabled: false }}
+        />
         <Stack.Screen name="DeviceSettings" component={DeviceSettingsScreen} />
         <Stack.Screen name="CloudSettings" component={CloudSettingsScreen} />
         <Stack.Screen name="AppSettings" component={AppSettingsScreen} />

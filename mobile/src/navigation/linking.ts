@@ -1,4 +1,6 @@
+import { circuitSchema } from '@boiler/shared/contract/common';
 import { INVITATION_PATH } from '@boiler/shared/contract/share';
+import { DAYS } from '@boiler/shared/schedule/wallTime';
 import type { LinkingOptions } from '@react-navigation/native';
 import type { RootRoutes } from '../types/navigation.types';
 
@@ -19,6 +21,13 @@ export const linking: LinkingOptions<RootRoutes> = {
           Alarms: 'alarms',
           Schedules: 'schedules',
           Pellets: 'pellets',
+        },
+      },
+      DayEditor: {
+        path: 'boiler/:deviceId/schedules/:circuit/:day',
+        parse: {
+          circuit: (text) => circuitSchema.catch('ch').parse(text),
+          day: (text) => DAYS[Number(text)] ?? 0,
         },
       },
       DeviceSettings: 'boiler/:deviceId/settings',

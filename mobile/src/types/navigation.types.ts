@@ -1,3 +1,5 @@
+import type { Circuit } from '@boiler/shared/contract/common';
+import type { Day } from '@boiler/shared/schedule/wallTime';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -15,6 +17,7 @@ export type RootRoutes = {
   Pairing: undefined;
   WifiSetup: { deviceId: string };
   Device: NavigatorScreenParams<TabRoutes> & { deviceId: string };
+  DayEditor: { deviceId: string; circuit: Circuit; day: Day };
   DeviceSettings: { deviceId: string };
   CloudSettings: { deviceId: string };
   AppSettings: undefined;

@@ -1,13 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import {
-  addInterval,
-  changedDays,
-  copyDay,
-  gapsOf,
-  proposedInterval,
-  stepped,
-} from './edit.ts';
+import { addInterval, changedDays, copyDay, gapsOf, proposedInterval, stepped } from './edit.ts';
 import { canScald, staysLukewarm } from './hotWater.ts';
 import { STARTERS, starterWeek } from './starters.ts';
 import { anyDay, anyValidWeek, intervals, weekWith } from './testing/weeks.ts';

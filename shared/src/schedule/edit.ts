@@ -113,16 +113,17 @@ function steppedEdge(span: Span, edge: Edge, direction: 1 | -1): number | null {
   const minute = (round(span[edge] / STEP_MINUTES) + direction) * STEP_MINUTES;
   const moved = { ...span, [edge]: minute };
   const leavesTheDay =
-    moved.start < 0 ||
-    moved.start >= MINUTES_A_DAY ||
-    moved.end <= 0 ||
-    moved.end > MINUTES_A_DAY;
+    moved.start < 0 || moved.start >= MINUTES_A_DAY || moved.end <= 0 || moved.end > MINUTES_A_DAY;
   const collapses = lengthOf(span) > 0 && lengthOf(moved) <= 0;
   return leavesTheDay || collapses ? null : minute;
 }
 
 /** One press of a stepper; null at its limit. */
-export function stepped(interval: Interval, part: keyof Interval, direction: 1 | -1): Interval | null {
+export function stepped(
+  interval: Interval,
+  part: keyof Interval,
+  direction: 1 | -1,
+): Interval | null {
   if (part === 'setC') {
     const setC = interval.setC + direction;
     return isWithin(setC, INTERVAL_RANGE_C) ? { ...interval, setC } : null;

@@ -1,6 +1,14 @@
 import { MAX_INTERVALS_A_DAY } from '../contract/limits.ts';
 import type { Interval, Week } from '../contract/schedule.ts';
-import { DAYS, describeSpan, intervalsOn, spanOf, type Day, type Edge, type Span } from './wallTime.ts';
+import {
+  DAYS,
+  describeSpan,
+  intervalsOn,
+  spanOf,
+  type Day,
+  type Edge,
+  type Span,
+} from './wallTime.ts';
 
 /** Intervals are named by their place in the day's list. In an overlap, `first` starts no later. */
 export type DayFault =

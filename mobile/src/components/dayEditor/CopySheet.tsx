@@ -21,7 +21,8 @@ const GROUPS = [
 export function CopySheet({ editor, onClose }: { editor: DayEditor; onClose: () => void }) {
   const { t } = useTranslation();
   const { day: source } = editor;
-  const targetsIn = (days: readonly Day[]) => DAYS.filter((day) => days.includes(day) && day !== source);
+  const targetsIn = (days: readonly Day[]) =>
+    DAYS.filter((day) => days.includes(day) && day !== source);
   const [targets, setTargets] = useState(targetsIn(WEEKEND.includes(source) ? WEEKEND : WEEKDAYS));
   const group = GROUPS.find(({ days }) => targetsIn(days).join() === targets.join());
   const intervals = inTimeOrder(editor.intervals);
@@ -44,8 +45,8 @@ export function CopySheet({ editor, onClose }: { editor: DayEditor; onClose: () 
       title={t('dayEditor.copy.title', { day: dayName(source) })}
       subtitle={t('dayEditor.copy.source', {
         count: intervals.length,
-        start: intervals[0]?.start,
-        end: intervals.at(-1)?.end,
+        start: intervals[0]?.start ?? '',
+        end: intervals.at(-1)?.end ?? '',
       })}
       onClose={onClose}
       footer={

@@ -88,5 +88,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: HANDLE.width / 2,
   },
-  grooves: { width: 4, height: 12, borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.page },
+  grooves: {
+    width: 4,
+    height: 12,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.page,
+  },
 });

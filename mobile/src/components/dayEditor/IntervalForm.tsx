@@ -31,7 +31,12 @@ export function IntervalForm({ faulty, ...props }: IntervalProps & { faulty: Edg
     <View style={styles.form}>
       <Row>
         {PARTS.map((part) => (
-          <PartField key={part} {...props} part={part} faulty={faulty.some((edge) => edge === part)} />
+          <PartField
+            key={part}
+            {...props}
+            part={part}
+            faulty={faulty.some((edge) => edge === part)}
+          />
         ))}
       </Row>
       {PARTS.map((part) => {

@@ -15,7 +15,12 @@ export const VALUE_TEXT_SCALE = 1.5;
 
 const VALUE = { mono: true, variant: 'lead', maxScale: VALUE_TEXT_SCALE } as const;
 
-export function IntervalSummary({ editor, interval, index, faulty }: IntervalProps & { faulty: Edge[] }) {
+export function IntervalSummary({
+  editor,
+  interval,
+  index,
+  faulty,
+}: IntervalProps & { faulty: Edge[] }) {
   const { scale, readOnly } = editor.week;
   const swatch = { backgroundColor: waterColor(clamp(interval.setC, scale.range)) };
 

@@ -63,11 +63,7 @@ export function Timeline({ editor }: { editor: DayEditor }) {
             reserved={inHand && held === null ? handleBoxes(span, height, width) : []}
           />
           {inHand && (
-            <HeldBlock
-              {...inHand}
-              color={waterColor(clamp(setC, range))}
-              filled={held !== null}
-            />
+            <HeldBlock {...inHand} color={waterColor(clamp(setC, range))} filled={held !== null} />
           )}
           <OverlapMarks
             barWidth={width}

@@ -36,7 +36,12 @@ export function OverrideButtons({ editor }: { editor: WeekEditor }) {
         />
       ))}
       {opened && limits && (
-        <OverrideSheet editor={editor} kind={opened} limits={limits} onClose={() => setOpened(null)} />
+        <OverrideSheet
+          editor={editor}
+          kind={opened}
+          limits={limits}
+          onClose={() => setOpened(null)}
+        />
       )}
     </Row>
   );

@@ -20,7 +20,10 @@ function useProgress({ save, editedDays, faults }: WeekEditor) {
   // Days edited while a save was under way are news, and that the save went well is not.
   const state = save === 'confirmed' && editedDays.length > 0 ? undefined : save;
   if (state) {
-    const [title, detail] = [t(`schedules.save.${state}.title`), t(`schedules.save.${state}.detail`)];
+    const [title, detail] = [
+      t(`schedules.save.${state}.title`),
+      t(`schedules.save.${state}.detail`),
+    ];
     return { title, detail, color: STATE_COLORS[state] };
   }
 

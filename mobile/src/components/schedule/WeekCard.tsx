@@ -35,7 +35,11 @@ export function WeekCard({ editor }: { editor: WeekEditor }) {
         <HourAxis />
       </View>
       {DAYS.map((day) => (
-        <DayRow key={day} {...{ editor, day, nameWidth }} now={day === today ? minute : undefined} />
+        <DayRow
+          key={day}
+          {...{ editor, day, nameWidth }}
+          now={day === today ? minute : undefined}
+        />
       ))}
     </Card>
   );

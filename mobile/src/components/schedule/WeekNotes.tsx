@@ -51,5 +51,7 @@ export function ZoneNote({ timeZone }: { timeZone: string }) {
   const now = useNow(MINUTE_MS);
   const place = distantPlace(timeZone, now);
   if (place === null) return null;
-  return <Note icon="globe" text={t('schedules.zone', { place, time: clockText(now, timeZone) })} />;
+  return (
+    <Note icon="globe" text={t('schedules.zone', { place, time: clockText(now, timeZone) })} />
+  );
 }
