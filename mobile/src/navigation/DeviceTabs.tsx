@@ -1,5 +1,5 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
-import type { ComponentType } from 'react';
+import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { DeviceTabBar } from '../components/DeviceTabBar';
@@ -30,6 +30,7 @@ export function DeviceTabs({ route, navigation }: ScreenProps<'Device'>) {
   const { deviceId } = route.params;
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const [swiping, setSwiping] = useState(false);
   const name = deviceStore.useSelected([], (all) => all?.find(({ id }) => id === deviceId)?.name);
   if (name === undefined) return <MissingDevice />;
 
@@ -49,12 +50,13 @@ export function DeviceTabs({ route, navigation }: ScreenProps<'Device'>) {
         backBehavior="none"
         initialLayout={{ width }}
         screenOptions={{ lazy: true }}
+        screenListeners={{ swipeStart: () => setSwiping(true), swipeEnd: () => setSwiping(false) }}
         tabBar={(bar) => <DeviceTabBar deviceId={deviceId} {...bar} />}
       >
         {TABS.map(([tab, Screen]) => (
           <Tabs.Screen key={tab} name={tab}>
             {() => (
-              <TabScene>
+              <TabScene swiping={swiping}>
                 <Screen deviceId={deviceId} />
               </TabScene>
             )}

@@ -122,6 +122,18 @@ test('a slow call ends after 15 s with an inline Retry', async () => {
   expect(screen.getByText('No controllers yet')).toBeOnTheScreen();
 });
 
+test('a tab that is out of view is not redrawn until it is shown again', async () => {
+  await renderApp(boilerPath('control'));
+  const control = setpoint();
+  fireEvent.press(screen.getByRole('tab', { name: 'Status' }));
+  await pass();
+  act(() => server.push('status:changed', snapshotNow(60)));
+  expect(control.props['aria-valuenow']).toBe(70);
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Control' }));
+  expect(setpoint()).toHaveTextContent('60°');
+});
+
 test('a removed device takes its cache with it', async () => {
   await renderApp(boilerPath('control'));
   expect(cachedKeys()).toContain(STATUS_KEY);

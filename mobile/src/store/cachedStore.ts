@@ -1,10 +1,11 @@
 import { systemClock } from '@boiler/shared/clock';
-import { useEffect } from 'react';
+import { use, useEffect, useSyncExternalStore } from 'react';
 import type { z } from 'zod';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { cache } from '../services/cache.service';
 import { asFailure, type Failure } from '../utils/failure';
+import { InView } from './inView';
 import { forgetting, refetching, unconfirming, type RefetchScope } from './storeSignals';
 
 interface Definition<Key extends string[], Data> {
@@ -36,19 +37,21 @@ interface Slot<Key, Data> {
   changesMeanwhile: ((data: Data) => Data)[];
 }
 
+const ignoreChanges = () => () => {};
+
 /**
  * Server data, shown from the cache first and then kept current for as long as it is on screen.
  * A subject needs only a definition, and a line for each live frame that concerns it.
  */
 export function createCachedStore<Key extends string[], Data>(definition: Definition<Key, Data>) {
   const { name, schema, load, pollEveryMs = 0 } = definition;
-  const useEntries = create<Record<string, Entry<Data>>>(() => ({}));
+  const entries = createStore<Record<string, Entry<Data>>>(() => ({}));
   const slots = new Map<string, Slot<Key, Data>>();
 
   const idOf = (key: Key) => [name, ...key].join('/');
-  const entryAt = (id: string): Entry<Data> => useEntries.getState()[id] ?? {};
+  const entryAt = (id: string): Entry<Data> => entries.getState()[id] ?? {};
   const amend = (id: string, changes: Entry<Data>) =>
-    useEntries.setState({ [id]: { ...entryAt(id), ...changes } });
+    entries.setState({ [id]: { ...entryAt(id), ...changes } });
   const isForgotten = (slot: Slot<Key, Data>) => slots.get(slot.id) !== slot;
 
   function slotFor(key: Key) {
@@ -129,7 +132,10 @@ export function createCachedStore<Key extends string[], Data>(definition: Defini
     const keyJson = JSON.stringify(key);
     useEffect(() => watch(JSON.parse(keyJson) as Key), [keyJson]);
     const id = idOf(key);
-    return useEntries(useShallow((entries) => select(entries[id] ?? {})));
+    const pick = useShallow(select);
+    return useSyncExternalStore(use(InView) ? entries.subscribe : ignoreChanges, () =>
+      pick(entryAt(id)),
+    );
   }
 
   const watched = () => [...slots.values()].filter((slot) => slot.watchers > 0);
@@ -147,8 +153,8 @@ export function createCachedStore<Key extends string[], Data>(definition: Defini
   unconfirming.on(() => slots.forEach(({ id }) => amend(id, { confirmed: false })));
   forgetting.on((isGone) => {
     for (const { id, key } of slots.values()) if (isGone(key[0])) slots.delete(id);
-    const kept = Object.entries(useEntries.getState()).filter(([id]) => slots.has(id));
-    useEntries.setState(Object.fromEntries(kept), true);
+    const kept = Object.entries(entries.getState()).filter(([id]) => slots.has(id));
+    entries.setState(Object.fromEntries(kept), true);
   });
 
   return {
@@ -162,7 +168,7 @@ export function createCachedStore<Key extends string[], Data>(definition: Defini
       usePicked(key, ({ data }) => select(data)),
     get: (...key: Key) => entryAt(idOf(key)).data,
     entry: (...key: Key) => entryAt(idOf(key)),
-    subscribe: useEntries.subscribe,
+    subscribe: entries.subscribe,
     put,
     update,
     refresh: (...key: Key) => refetch(slotFor(key)),

@@ -176,7 +176,7 @@ describe('with a UnifiedPush distributor, which only Android can use', () => {
     system.deliverPush(pushed);
     await announce(raise('lost'));
     await pass(5000);
-    await leaveAndReturn(() => raise('while closed', { at: '1950-01-01T00:00:00.000Z' }));
+    await leaveAndReturn(() => raise('while closed', { at: '1971-01-01T00:00:00.000Z' }));
 
     expect(shownIds()).toEqual(isAndroid ? ['lost'] : ['pushed', 'lost', 'while closed']);
   });

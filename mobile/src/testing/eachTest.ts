@@ -8,7 +8,7 @@ import { fakePhone } from './fakePhone';
 import { server } from './fakeServer';
 
 /** Years ahead of the server's, so that any use of the phone's own clock shows. */
-const WRONG_PHONE_CLOCK = Date.UTC(2099, 0, 1);
+const WRONG_PHONE_CLOCK = Date.UTC(2060, 0, 1);
 
 // Time passes only when a test says so, or while it waits with `findBy…` or `waitFor`.
 beforeEach(() => {
