@@ -8,6 +8,7 @@ export const dayEditor = {
   dragHint: 'Drag to add or move',
   part: { start: 'Start', end: 'End', setC: 'Water' },
   partName: { start: 'Start time', end: 'End time', setC: 'Water temperature' },
+  spoken: { start: 'From {{value}}', end: 'to {{value}}', setC: 'at {{value}}' },
   steps: { C: 'steps of 15 min and 1°', F: 'steps of 15 min, about 2°' },
   remove: 'Remove',
   removeNamed: 'Remove {{span}}',
@@ -50,8 +51,8 @@ export const dayEditor = {
     group: { weekdays: 'Weekdays', weekend: 'Weekend', all: 'All' },
     before: 'Before',
     after: 'After',
-    holds: '{{day}}, now {{intervals}}',
-    copying: 'The source',
+
+    copying: 'Being copied',
     stays: 'Stays as it is',
     replaces_zero: 'Choose the days to replace.',
     replaces_one: 'Replaces 1 day. Nothing is sent until you save.',

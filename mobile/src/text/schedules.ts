@@ -47,7 +47,7 @@ export const schedules = {
     action: 'Discard',
     title: 'Discard your edits?',
     detail: '{{days}} will go back to what is saved.',
-    keep: 'Keep editing',
+
     confirm: 'Discard edits',
   },
   conflict: {
@@ -100,8 +100,8 @@ export const schedules = {
     summer: 'Summer, so heating is off',
     idle: 'No heat is asked for',
     setpoint: 'Your setpoint is {{base}}',
-    gapNow: 'That is {{why}}',
-    gapThen: '{{now}}. Then {{value}}',
+
+    gapThen: '{{why}}. Then {{value}}',
     thenGap: 'Then {{value}}, {{why}}',
     then: 'Then {{value}}. Your setpoint is {{base}}',
     line: {

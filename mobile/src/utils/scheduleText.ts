@@ -24,7 +24,7 @@ export const timesText = ({ start, end }: Interval) => `${start}–${end}`;
 
 export const spansText = (intervals: Interval[]) => inTimeOrder(intervals).map(timesText).join(' ');
 
-export const spokenInterval = ({ start, end, setC }: Interval, unit: TempUnit) =>
+const spokenInterval = ({ start, end, setC }: Interval, unit: TempUnit) =>
   t('schedules.spokenInterval', { start, end, value: spokenSetpoint(setC, unit) });
 
 export function spokenIntervals(intervals: Interval[], unit: TempUnit): string {

@@ -39,7 +39,8 @@ export function targetHeadline(facts: TargetFacts): string {
 /** "Then 55°, your 65° setpoint minus 10". Null where the headline says it all. */
 export function targetSequel({ status, unit }: TargetFacts, plan: Plan | null): string | null {
   const { baseC, source, until } = circuitStateOf(status, 'ch');
-  if (source === 'manual' || baseC === null) return null;
+  // A boiler that sets its own target reports that, and no setpoint of the owner's.
+  if (source === 'manual' || source === 'boiler' || baseC === null) return null;
   const base = setpointText(baseC, unit);
   if (!plan) return t('schedules.target.setpoint', { base });
 
@@ -47,8 +48,8 @@ export function targetSequel({ status, unit }: TargetFacts, plan: Plan | null): 
   const value = setpointText(next?.setC ?? null, unit);
   const why = gapReason(baseC, plan.range, unit);
   if (source === 'gap') {
-    const now = t('schedules.target.gapNow', { why });
-    return next ? t('schedules.target.gapThen', { now, value }) : now;
+    const sentence = next ? t('schedules.target.gapThen', { why, value }) : why;
+    return sentence.charAt(0).toUpperCase() + sentence.slice(1);
   }
   if (!next) return t('schedules.target.setpoint', { base });
   return next.source === 'gap'

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DayEditor } from '../../hooks/useDayEditor';
 import { useFontScale } from '../../hooks/useFontScale';
 import { colors, radius, size, space } from '../../theme';
-import { dayName, shortDayName, spokenIntervals } from '../../utils/scheduleText';
+import { dayName, shortDayName } from '../../utils/scheduleText';
 import { DayBar, DRAWN_TEXT_SCALE } from '../schedule/DayBar';
 import { Icon } from '../ui/Icon';
 import { Overline } from '../ui/Overline';
@@ -43,13 +43,12 @@ export function CopyRow({ editor, day, checked, onToggle }: Props) {
   const { draft, scale } = editor.week;
   const intervals = intervalsOn(draft.days, day);
   const isSource = day === editor.day;
-  const spoken = { day: dayName(day), intervals: spokenIntervals(intervals, scale.unit) };
 
   return (
     <Touchable
       role="checkbox"
       aria-checked={checked}
-      aria-label={t('dayEditor.copy.holds', spoken)}
+
       disabled={isSource}
       onPress={onToggle}
       style={styles.row}
@@ -59,12 +58,22 @@ export function CopyRow({ editor, day, checked, onToggle }: Props) {
           {checked && <Icon name="check" size={16} color={colors.text} />}
           {isSource && <Icon name="copy" size={16} />}
         </View>
-        <Text weight="bold" color={checked ? colors.text : colors.secondary}>
+        <Text
+          aria-label={dayName(day)}
+          weight="bold"
+          color={checked ? colors.text : colors.secondary}
+        >
           {shortDayName(day)}
         </Text>
       </Row>
       <View style={styles.side}>
-        <DayBar intervals={intervals} scale={scale} tallest={TALLEST_BLOCK} muted={checked} />
+        <DayBar
+          spoken
+          intervals={intervals}
+          scale={scale}
+          tallest={TALLEST_BLOCK}
+          muted={checked}
+        />
       </View>
       <View style={styles.arrow}>{checked && <Icon name="arrow-right" size={14} />}</View>
       <View style={styles.side}>

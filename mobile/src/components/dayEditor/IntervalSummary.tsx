@@ -1,9 +1,10 @@
 import { clamp } from '@boiler/shared/rules/ranges';
 import { EDGES, type Edge } from '@boiler/shared/schedule/wallTime';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, size, space, waterColor } from '../../theme';
-import { setpointText } from '../../utils/format';
-import { spokenInterval } from '../../utils/scheduleText';
+import { setpointText, spokenSetpoint } from '../../utils/format';
+
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -21,27 +22,34 @@ export function IntervalSummary({
   index,
   faulty,
 }: IntervalProps & { faulty: Edge[] }) {
+  const { t } = useTranslation();
   const { scale, readOnly } = editor.week;
   const swatch = { backgroundColor: waterColor(clamp(interval.setC, scale.range)) };
 
   return (
-    <Touchable
-      aria-label={spokenInterval(interval, scale.unit)}
-      disabled={readOnly}
-      onPress={() => editor.select(index)}
-      style={styles.summary}
-    >
+    <Touchable disabled={readOnly} onPress={() => editor.select(index)} style={styles.summary}>
       {EDGES.map((edge) => (
         <Row key={edge} gap={space.xs} style={[styles.cell, styles.ruled]}>
           {faulty.includes(edge) && <Icon name="alert-circle" size={14} color={colors.red} />}
-          <Text {...VALUE} color={faulty.includes(edge) ? colors.red : colors.text}>
+          <Text
+            {...VALUE}
+            aria-label={t(`dayEditor.spoken.${edge}`, { value: interval[edge] })}
+            color={faulty.includes(edge) ? colors.red : colors.text}
+          >
             {interval[edge]}
           </Text>
         </Row>
       ))}
       <Row style={styles.cell}>
         <View style={[styles.swatch, swatch]} />
-        <Text {...VALUE}>{setpointText(interval.setC, scale.unit)}</Text>
+        <Text
+          {...VALUE}
+          aria-label={t('dayEditor.spoken.setC', {
+            value: spokenSetpoint(interval.setC, scale.unit),
+          })}
+        >
+          {setpointText(interval.setC, scale.unit)}
+        </Text>
       </Row>
     </Touchable>
   );

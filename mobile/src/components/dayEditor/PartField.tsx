@@ -91,8 +91,13 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: space.md },
   input: { paddingHorizontal: 0, textAlign: 'center' },
   wrong: { borderColor: colors.red },
-  // Lies behind both buttons, where only a screen reader or the Tab key reaches it.
-  adjustable: { ...StyleSheet.absoluteFill, borderRadius: radius.control },
+  // Spans both buttons and lets touches through: only a screen reader or the Tab key reaches it.
+  adjustable: {
+    ...StyleSheet.absoluteFill,
+    zIndex: 1,
+    pointerEvents: 'none',
+    borderRadius: radius.control,
+  },
   step: { flexGrow: 1 },
   lower: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   raise: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },

@@ -1,5 +1,6 @@
 import { clamp } from '@boiler/shared/rules/ranges';
 import { lengthOf } from '@boiler/shared/schedule/edit';
+import { placesIn } from '@boiler/shared/schedule/validate';
 import { spanOf } from '@boiler/shared/schedule/wallTime';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -32,7 +33,8 @@ export function Timeline({ editor }: { editor: DayEditor }) {
   const interval = index === null ? undefined : intervals[index];
   const span = interval ? spanOf(interval) : { start: 0, end: 0 };
   const setC = interval?.setC ?? editor.newC;
-  const height = blockHeight(setC, range, TALLEST_BLOCK);
+  const heightOf = (celsius: number) => blockHeight(celsius, range, TALLEST_BLOCK);
+  const height = heightOf(setC);
   const others = intervals.filter((_, place) => place !== index);
   const inHand = index !== null &&
     (held !== null || lengthOf(span) > 0) && {
@@ -43,7 +45,14 @@ export function Timeline({ editor }: { editor: DayEditor }) {
       barWidth: width,
       others: others.map(spanOf),
     };
-  const overlaps = held === null ? faults.filter((fault) => fault.kind === 'overlap') : [];
+  const overlaps = (held === null ? faults : [])
+    .filter((fault) => fault.kind === 'overlap')
+    .map((fault) => {
+      const values = intervals
+        .filter((_, place) => placesIn(fault).includes(place))
+        .map((each) => each.setC);
+      return { span: fault.span, height: heightOf(Math.min(...values)) };
+    });
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -62,20 +71,10 @@ export function Timeline({ editor }: { editor: DayEditor }) {
             labels="hint"
             reserved={inHand && held === null ? handleBoxes(span, height, width) : []}
           />
+          <OverlapMarks overlaps={overlaps} barWidth={width} />
           {inHand && (
             <HeldBlock {...inHand} color={waterColor(clamp(setC, range))} filled={held !== null} />
           )}
-          <OverlapMarks
-            barWidth={width}
-            overlaps={overlaps.map(({ span: shared, first, second }) => ({
-              span: shared,
-              height: blockHeight(
-                Math.min(intervals[first]?.setC ?? 0, intervals[second]?.setC ?? 0),
-                range,
-                TALLEST_BLOCK,
-              ),
-            }))}
-          />
         </View>
         <View style={styles.ticks}>
           {HOUR_TICKS.map((hour) => (

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { DayEditor } from '../../hooks/useDayEditor';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, size, space } from '../../theme';
-import { dayName, shortDayName } from '../../utils/scheduleText';
+import { shortDayName } from '../../utils/scheduleText';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
@@ -39,7 +39,7 @@ function NeighbourDay({ editor, side }: { editor: DayEditor; side: 'previous' | 
   const day = dayAfter(editor.day, isNext ? 1 : -1);
   return (
     <Touchable
-      aria-label={t(`dayEditor.${side}`, { day: dayName(day) })}
+      aria-label={t(`dayEditor.${side}`, { day: shortDayName(day) })}
       onPress={() => editor.showDay(day)}
       style={[styles.neighbour, isNext && styles.next]}
     >

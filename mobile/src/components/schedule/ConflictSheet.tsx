@@ -11,7 +11,6 @@ import {
   dayName,
   dayNames,
   spansText,
-  spokenIntervals,
 } from '../../utils/scheduleText';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -106,7 +105,7 @@ function DayChoice({ editor, day, chosen, onChoose }: ChoiceProps) {
             key={side}
             role="radio"
             aria-checked={isChosen}
-            aria-label={`${name}, ${spokenIntervals(intervals, scale.unit)}`}
+
             onPress={() => onChoose(side)}
             style={[styles.side, { borderColor: color }]}
           >
@@ -115,11 +114,11 @@ function DayChoice({ editor, day, chosen, onChoose }: ChoiceProps) {
                 <Icon name={isChosen ? 'check-circle' : 'circle'} color={color} />
                 <Text weight="medium">{name}</Text>
               </Row>
-              <Text mono variant="caption" color={colors.soft} style={styles.times}>
+              <Text aria-hidden mono variant="caption" color={colors.soft} style={styles.times}>
                 {spansText(intervals)}
               </Text>
             </Row>
-            <DayBar intervals={intervals} scale={scale} tallest={28} labels="caption" />
+            <DayBar spoken intervals={intervals} scale={scale} tallest={28} labels="caption" />
           </Touchable>
         );
       })}

@@ -11,6 +11,7 @@ import { useWidth } from '../../hooks/useWidth';
 import { colors, radius, tint, typeScale, waterColor } from '../../theme';
 import { blockHeight, boxOf, monoWidth, placeLabels, xOf, type Box } from '../../utils/barLayout';
 import { setpointText } from '../../utils/format';
+import { spokenIntervals } from '../../utils/scheduleText';
 import { Text } from '../ui/Text';
 
 /** Text in a drawing grows only this far. Rows and spoken labels give the same values in full. */
@@ -35,6 +36,8 @@ interface Props {
   labels?: 'caption' | 'hint';
   /** Grey, for what is stale or about to be replaced. */
   muted?: boolean;
+  /** Reads its intervals out. Without it, screen readers pass over the bar. */
+  spoken?: boolean;
   /** The minute at which to mark the present. */
   now?: number;
   /** Where something else is drawn over the bar, so that labels keep clear of it. */
@@ -45,7 +48,8 @@ interface Props {
 const drawnSpan = ({ start, end }: Span) => ({ start, end: end < start ? MINUTES_A_DAY : end });
 
 /** One day, with each interval and gap as tall and as warm in colour as the water it holds. */
-export function DayBar({ intervals, scale, tallest, labels, muted, now, reserved = [] }: Props) {
+export function DayBar(props: Props) {
+  const { intervals, scale, tallest, labels, muted, spoken, now, reserved = [] } = props;
   const { width, onLayout } = useWidth();
   const textScale = Math.min(useFontScale(), DRAWN_TEXT_SCALE);
   const { range, gapC, unit } = scale;
@@ -83,13 +87,20 @@ export function DayBar({ intervals, scale, tallest, labels, muted, now, reserved
     ...blocks.map((block) => labelOf(block, colors.text)),
     ...gaps.slice(0, 1).map((gap) => labelOf(gap, colors.secondary)),
   ];
-  const obstacles = [...blocks.map(({ box }) => box), ...reserved, ...(nowBox ? [nowBox] : [])];
+  const shapes = [...blocks, ...gaps].map(({ box }) => box);
+  const obstacles = [...shapes, ...reserved, ...(nowBox ? [nowBox] : [])];
   const placed = labels && width > 0 ? placeLabels(wanted, obstacles, width) : [];
 
   return (
-    <View aria-hidden onLayout={onLayout} style={{ height: tallest + lineHeight * textScale }}>
-      {gaps.map(({ box, color }) => (
-        <View key={box.left + box.width} style={[styles.gap, box, gapLook(color)]} />
+    <View
+      {...(spoken
+        ? { role: 'img', 'aria-label': spokenIntervals(intervals, unit) }
+        : { 'aria-hidden': true })}
+      onLayout={onLayout}
+      style={{ height: tallest + lineHeight * textScale }}
+    >
+      {gaps.map(({ box, color }, place) => (
+        <View key={place} style={[styles.gap, box, gapLook(color)]} />
       ))}
       {blocks.map(({ box, color, faulty }, place) => (
         <View
@@ -105,7 +116,11 @@ export function DayBar({ intervals, scale, tallest, labels, muted, now, reserved
           variant={labels}
           color={color}
           maxScale={DRAWN_TEXT_SCALE}
-          style={[styles.label, { left: box.left, bottom: box.bottom }]}
+          style={[
+            styles.label,
+            labels === 'hint' && styles.overGuides,
+            { left: box.left, bottom: box.bottom },
+          ]}
         >
           {text}
         </Text>
@@ -144,6 +159,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   label: { position: 'absolute' },
+  overGuides: { backgroundColor: colors.card },
   now: { position: 'absolute', alignItems: 'center' },
   nowDot: { width: NOW_DOT, height: NOW_DOT, borderRadius: NOW_DOT, backgroundColor: colors.text },
   nowLine: { flex: 1, width: 2, backgroundColor: colors.text },

@@ -7,9 +7,9 @@ import type { WeekEditor } from '../../hooks/useWeekEditor';
 import { changeDraft, isUnderWay } from '../../store/draftStore';
 import { size } from '../../theme';
 import { dayNames } from '../../utils/scheduleText';
+import { ConfirmSheet } from '../ConfirmSheet';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
-import { Sheet } from '../ui/Sheet';
 import { SaveButton } from './SaveButton';
 import { SaveProgress } from './SaveProgress';
 
@@ -37,27 +37,16 @@ export function SaveBar({ editor }: { editor: WeekEditor }) {
           </>
         )}
       </Row>
-      {discarding && <DiscardSheet editor={editor} onClose={() => setDiscarding(false)} />}
+      {discarding && (
+        <ConfirmSheet
+          title={t('schedules.discard.title')}
+          consequence={t('schedules.discard.detail', { days: dayNames(editor.editedDays) })}
+          confirmLabel={t('schedules.discard.confirm')}
+          onConfirm={() => Promise.resolve(changeDraft(editor.key, () => startDraft(editor.saved)))}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
     </>
-  );
-}
-
-function DiscardSheet({ editor, onClose }: { editor: WeekEditor; onClose: () => void }) {
-  const { t } = useTranslation();
-  function discard() {
-    onClose();
-    changeDraft(editor.key, () => startDraft(editor.saved));
-  }
-
-  return (
-    <Sheet
-      title={t('schedules.discard.title')}
-      subtitle={t('schedules.discard.detail', { days: dayNames(editor.editedDays) })}
-      onClose={onClose}
-    >
-      <Button kind="danger" label={t('schedules.discard.confirm')} onPress={discard} />
-      <Button kind="secondary" label={t('schedules.discard.keep')} onPress={onClose} />
-    </Sheet>
   );
 }
 

@@ -8,7 +8,7 @@ import { useFontScale } from '../../hooks/useFontScale';
 import { useNow } from '../../hooks/useNow';
 import type { WeekEditor } from '../../hooks/useWeekEditor';
 import { colors, size, space } from '../../theme';
-import { dayName, shortDayName, spokenIntervals } from '../../utils/scheduleText';
+import { dayName, shortDayName } from '../../utils/scheduleText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -58,21 +58,14 @@ function DayRow({ editor, day, nameWidth, now }: RowProps) {
   const navigation = useNavigation();
   const intervals = intervalsOn(editor.draft.days, day);
   const isToday = now !== undefined;
-  const marks = [
+  const mark = [
     editor.faults.some((fault) => fault.day === day) && MARKS.faulty,
     editor.editedDays.includes(day) && MARKS.edited,
     isToday && MARKS.today,
-  ].filter((mark) => mark !== false);
-  const [mark] = marks;
-  const spoken = [
-    dayName(day),
-    ...marks.map(({ word }) => t(word)),
-    spokenIntervals(intervals, editor.scale.unit),
-  ];
+  ].find((candidate) => candidate !== false);
 
   return (
     <Touchable
-      aria-label={spoken.join(', ')}
       onPress={() => navigation.navigate('DayEditor', { ...editor.key, day })}
       style={[styles.row, isToday && styles.today]}
     >
@@ -80,7 +73,7 @@ function DayRow({ editor, day, nameWidth, now }: RowProps) {
         <View style={[styles.edge, { backgroundColor: mark.color }]} />
       )}
       <View style={{ width: nameWidth }}>
-        <Text weight="bold" color={isToday ? colors.text : colors.soft}>
+        <Text aria-label={dayName(day)} weight="bold" color={isToday ? colors.text : colors.soft}>
           {shortDayName(day)}
         </Text>
         {mark && (
@@ -91,6 +84,7 @@ function DayRow({ editor, day, nameWidth, now }: RowProps) {
       </View>
       <View style={styles.bar}>
         <DayBar
+          spoken
           intervals={intervals}
           scale={editor.scale}
           tallest={TALLEST_BLOCK}
