@@ -90,6 +90,7 @@ test('with a starter they take at most 3, and a Boost leaves them be', async ({
   await expectAccessible(page);
 
   await press(page, 'Boost');
+  await page.getByRole('dialog').waitFor();
   await expectAccessible(page);
   await press(page, /^Hold 80° until/);
   await openTab(page, 'Status');
@@ -149,7 +150,7 @@ test('every edit can be made by keyboard', async ({ page, api, boiler }) => {
   await use(button(page, /Split into Monday/), 'Enter');
   await use(button(page, 'Next day, Mon'), 'Enter');
   await use(button(page, 'Copy to days'), 'Enter');
-  await use(page.getByRole('checkbox', { name: /^Friday/ }), 'Space');
+  await use(page.getByRole('dialog').getByRole('checkbox', { name: /^Friday/ }), 'Space');
   await expectAccessible(page);
   await use(button(page, 'Copy to 3 days'), 'Enter');
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -183,7 +184,10 @@ test('a draft outlives a rejection, a restart and another’s save', async ({
   await saveWeek(api, boiler.id, weekWith({ 0: '05:00-07:00', 5: '09:00-21:00' }));
   await expect(page.getByText('Owner saved first')).toBeVisible();
   await press(page, 'Save');
-  await page.getByRole('radio', { name: /^Yours/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('radio', { name: /^Yours/ })
+    .click();
   await expectAccessible(page);
   await press(page, 'Combine and save');
 

@@ -6,12 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { WeekEditor } from '../../hooks/useWeekEditor';
 import { changeDraft, saveDraft } from '../../store/draftStore';
 import { colors, radius, space } from '../../theme';
-import {
-  conflictText,
-  dayName,
-  dayNames,
-  spansText,
-} from '../../utils/scheduleText';
+import { conflictText, dayName, dayNames, spansText } from '../../utils/scheduleText';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Note } from '../ui/Note';
