@@ -7,6 +7,8 @@ import type { Api } from './standIn.ts';
 
 /** The timeline's padding, to either side of the bar. */
 const BAR_INSET = 16;
+/** A finger rests before it lifts. Otherwise Chromium sees a fling, and spends the next tap on stopping it. */
+const REST_S = 0.1;
 
 export const savedWeek = (api: Api, deviceId: string, circuit: Circuit = 'ch') =>
   api<Schedule>('GET', `/devices/${deviceId}/schedules/${circuit}`);
@@ -52,7 +54,12 @@ export async function fingerOnTimeline(page: Page) {
         await touch('touchMove', from + ((at - from) * step) / steps);
       }
     },
-    lift: () => browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
+    lift: () =>
+      browser.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+        timestamp: Date.now() / 1000 + REST_S,
+      }),
   };
 }
 

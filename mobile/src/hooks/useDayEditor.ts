@@ -10,7 +10,7 @@ import {
 } from '@boiler/shared/schedule/edit';
 import { intervalOf, intervalsOn, type Day, type Span } from '@boiler/shared/schedule/wallTime';
 import { useState } from 'react';
-import { changeDraft, editWeek } from '../store/draftStore';
+import { changeDraft, draftedWeek, editWeek } from '../store/draftStore';
 import { useTypedEntry } from './useTypedEntry';
 import type { WeekEditor } from './useWeekEditor';
 
@@ -80,13 +80,14 @@ export function useDayEditor(week: WeekEditor, day: Day, onShowDay: (day: Day) =
     /** Undoes or redoes, and turns to the day that it changed so that the effect is seen. */
     travel(step: (draft: Draft) => Draft) {
       typing.close();
-      changeDraft(key, (draft) => {
-        const reached = step(draft);
-        const [first = day, ...others] = changedDays(draft.days, reached.days);
-        if (first !== day && !others.includes(day)) showDay(first);
-        if (intervalsOn(reached.days, day).length !== intervals.length) setChosen(null);
-        return reached;
-      });
+      const before = draftedWeek(key);
+      changeDraft(key, step);
+      const after = draftedWeek(key);
+
+      const changed = changedDays(before, after);
+      const shown = changed.includes(day) ? day : (changed[0] ?? day);
+      if (shown !== day || intervalsOn(after, day).length !== intervals.length) setChosen(null);
+      if (shown !== day) onShowDay(shown);
     },
   };
 }

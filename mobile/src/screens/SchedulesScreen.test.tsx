@@ -54,6 +54,15 @@ test('Save sends the whole week, and goes from sending through waiting to confir
   expect(screen.queryByText('Edited')).toBeNull();
 });
 
+test('a save that timed out and landed after all is confirmed', async () => {
+  const heating = await openEditedWeek();
+  await press('Save');
+  await heating.answer('timeout');
+  heating.store(EDITED);
+  heating.announce();
+  expect(screen.getByText('The controller has it')).toBeOnTheScreen();
+});
+
 describe('the draft survives', () => {
   test('going back from the editor, and a refresh', async () => {
     await openEditedWeek();

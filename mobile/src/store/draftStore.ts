@@ -35,6 +35,8 @@ interface Editing {
   save?: SaveState;
 }
 
+export const isUnderWay = (save?: SaveState) => save === 'sending' || save === 'waiting';
+
 const SAVE_STATES = {
   accepted: 'confirmed',
   rejected: 'refused',
@@ -65,11 +67,14 @@ function amend(key: WeekKey, changes: Partial<Editing>) {
   void cache.write(idOf(key), isWorthKeeping ? { base, days, sent } : null, key.deviceId);
 }
 
-function followSaved({ key, draft, restored }: Editing) {
+function followSaved({ key, draft, restored, save }: Editing) {
   const saved = scheduleStore.get(key.deviceId, key.circuit);
   if (!saved || !restored) return;
   const followed = draft ? following(draft, saved) : startDraft(saved);
-  if (followed !== draft) amend(key, { draft: followed });
+  if (followed === draft) return;
+  // A save that was given up on may land after all. Another's save makes any outcome old news.
+  const outcome = save && followed.days === draft?.days ? 'confirmed' : undefined;
+  amend(key, { draft: followed, save: isUnderWay(save) ? save : outcome });
 }
 
 const followAllSaved = () => Object.values(useEditing.getState()).forEach(followSaved);
@@ -82,12 +87,12 @@ async function restore(key: WeekKey) {
   followAllSaved();
 }
 
-export const isUnderWay = (save?: SaveState) => save === 'sending' || save === 'waiting';
-
 export function useDraft({ deviceId, circuit }: WeekKey): Pick<Editing, 'draft' | 'save'> {
   useEffect(() => void restore({ deviceId, circuit }), [deviceId, circuit]);
   return useEditing((all) => all[idOf({ deviceId, circuit })]) ?? {};
 }
+
+export const draftedWeek = (key: WeekKey) => editingOf(key)?.draft?.days ?? [];
 
 export function changeDraft(key: WeekKey, change: (draft: Draft) => Draft) {
   const { draft, save } = editingOf(key) ?? {};
