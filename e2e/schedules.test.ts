@@ -147,7 +147,7 @@ test('every edit can be made by keyboard', async ({ page, api, boiler }) => {
   await use(slider('Water temperature'), 'ArrowUp');
   await expect(slider('Water temperature')).toHaveAttribute('aria-valuetext', '71 degrees Celsius');
   await expectAccessible(page);
-  await use(button(page, /Split into Monday/), 'Enter');
+  await use(button(page, /Split at midnight/), 'Enter');
   await use(button(page, 'Next day, Mon'), 'Enter');
   await use(button(page, 'Copy to days'), 'Enter');
   await use(page.getByRole('dialog').getByRole('checkbox', { name: /^Friday/ }), 'Space');

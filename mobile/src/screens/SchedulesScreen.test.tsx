@@ -52,6 +52,8 @@ test('Save sends the whole week, and goes from sending through waiting to confir
   await heating.answer('accepted');
   expect(screen.getByText('The controller has it')).toBeOnTheScreen();
   expect(screen.queryByText('Edited')).toBeNull();
+  await pass(15_000);
+  expect(screen.queryByText('The controller has it')).toBeNull();
 });
 
 test('a save that timed out and landed after all is confirmed', async () => {

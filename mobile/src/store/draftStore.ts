@@ -1,3 +1,4 @@
+import { SECOND_MS, systemClock } from '@boiler/shared/clock';
 import { commandSchema } from '@boiler/shared/contract/command';
 import type { Circuit } from '@boiler/shared/contract/common';
 import { revisedWeekSchema, weekSchema, type Week } from '@boiler/shared/contract/schedule';
@@ -18,6 +19,9 @@ import { cache } from '../services/cache.service';
 import { followCommand } from './commandStore';
 import { schedulePath, scheduleStore } from './scheduleStore';
 import { forgetting } from './storeSignals';
+
+/** Long enough to be seen by someone who looked away while waiting. A failure stays. */
+const CONFIRMATION_MS = 15 * SECOND_MS;
 
 export interface WeekKey {
   deviceId: string;
@@ -60,11 +64,16 @@ function amend(key: WeekKey, changes: Partial<Editing>) {
   if (!editing) return;
   useEditing.setState({ [idOf(key)]: { ...editing, ...changes } });
 
-  const { draft } = changes;
+  const { draft, save } = changes;
+  if (save === 'confirmed') systemClock.after(CONFIRMATION_MS, () => endConfirmation(key));
   if (!draft) return;
   const { base, days, sent } = draft;
   const isWorthKeeping = editedDays(draft).length > 0 || sent.length > 0;
   void cache.write(idOf(key), isWorthKeeping ? { base, days, sent } : null, key.deviceId);
+}
+
+function endConfirmation(key: WeekKey) {
+  if (editingOf(key)?.save === 'confirmed') amend(key, { save: undefined });
 }
 
 function followSaved({ key, draft, restored, save }: Editing) {

@@ -35,7 +35,7 @@ export const dayEditor = {
     startSecondLater: 'Start the second later',
     makeRoom: 'Split the first around it',
     merge: 'Merge at {{value}}',
-    splitAtMidnight: 'Split into {{nextDay}}',
+    splitAtMidnight: 'Split at midnight',
     endAtMidnight: 'End at midnight',
     swapTimes: 'Swap the times',
     lengthen: 'End it later',

@@ -1,6 +1,6 @@
-import { fixesFor, type FixKind } from '@boiler/shared/schedule/fixes';
+import { fixesFor, type Fix, type FixKind } from '@boiler/shared/schedule/fixes';
 import type { Fault } from '@boiler/shared/schedule/validate';
-import { dayAfter, toWallTime } from '@boiler/shared/schedule/wallTime';
+import { dayAfter, toWallTime, type Day } from '@boiler/shared/schedule/wallTime';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +8,7 @@ import type { DayEditor } from '../../hooks/useDayEditor';
 import { colors, size, space } from '../../theme';
 import { setpointText } from '../../utils/format';
 import { haptics } from '../../utils/haptics';
-import { dayName, timesText } from '../../utils/scheduleText';
+import { shortDayName, timesText } from '../../utils/scheduleText';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Icon, type IconName } from '../ui/Icon';
@@ -28,12 +28,18 @@ const FIX_ICONS: Record<FixKind, IconName> = {
   remove: 'trash-2',
 };
 
+/** The times that a fix gives, a line each. A split's two lines name their days. */
+function resultText({ kind, result }: Fix, day: Day): string {
+  const dayOf = (line: number) =>
+    kind === 'splitAtMidnight' ? `${shortDayName(dayAfter(day, line))} ` : '';
+  return result.map((interval, line) => dayOf(line) + timesText(interval)).join('\n');
+}
+
 /** Names a fault, and offers each way out of it with the times that it would give. */
 export function FaultCard({ editor, fault }: { editor: DayEditor; fault: Fault }) {
   const { t } = useTranslation();
   const { draft, scale, readOnly } = editor.week;
   const { start, end } = 'span' in fault ? fault.span : { start: 0, end: 0 };
-  const nextDay = dayName(dayAfter(fault.day));
 
   return (
     <Card edge={colors.red} style={styles.card}>
@@ -43,26 +49,25 @@ export function FaultCard({ editor, fault }: { editor: DayEditor; fault: Fault }
           {t(`dayEditor.fault.${fault.kind}`, { start: toWallTime(start), end: toWallTime(end) })}
         </Text>
       </Row>
-      {(readOnly ? [] : fixesFor(draft.days, fault)).map(({ kind, result, week }) => (
-        <Fragment key={kind}>
+      {(readOnly ? [] : fixesFor(draft.days, fault)).map((fix) => (
+        <Fragment key={fix.kind}>
           <Divider />
           <Touchable
             onPress={() => {
               haptics.tap();
-              editor.edit(() => week);
+              editor.edit(() => fix.week);
             }}
             style={styles.line}
           >
-            <Icon name={FIX_ICONS[kind]} size={16} color={colors.blue} />
+            <Icon name={FIX_ICONS[fix.kind]} size={16} color={colors.blue} />
             <Row spread style={styles.words}>
               <Text weight="bold" color={colors.blue} style={styles.name}>
-                {t(`dayEditor.fix.${kind}`, {
-                  nextDay,
-                  value: setpointText(result[0]?.setC ?? null, scale.unit),
+                {t(`dayEditor.fix.${fix.kind}`, {
+                  value: setpointText(fix.result[0]?.setC ?? null, scale.unit),
                 })}
               </Text>
               <Text mono variant="hint" color={colors.secondary}>
-                {result.map(timesText).join('\n')}
+                {resultText(fix, fault.day)}
               </Text>
             </Row>
           </Touchable>

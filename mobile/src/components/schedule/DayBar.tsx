@@ -2,7 +2,7 @@ import type { Range } from '@boiler/shared/contract/limits';
 import type { Interval } from '@boiler/shared/contract/schedule';
 import type { TempUnit } from '@boiler/shared/contract/user';
 import { clamp } from '@boiler/shared/rules/ranges';
-import { gapsOf, lengthOf } from '@boiler/shared/schedule/edit';
+import { gapsOf } from '@boiler/shared/schedule/edit';
 import { faultsOfDay, faultyEdges } from '@boiler/shared/schedule/validate';
 import { MINUTES_A_DAY, spanOf, type Span } from '@boiler/shared/schedule/wallTime';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
@@ -66,8 +66,8 @@ export function DayBar(props: Props) {
       faulty: faultyEdges(faults, index).length > 0,
     }))
     .sort((a, b) => b.box.height - a.box.height);
-  const gapSpans = gapsOf(intervals).sort((a, b) => lengthOf(b) - lengthOf(a));
-  const gaps = gapC === null ? [] : gapSpans.map((span) => shapeOf(span, gapC));
+
+  const gaps = gapC === null ? [] : gapsOf(intervals).map((span) => shapeOf(span, gapC));
   const nowBox = now !== undefined && {
     left: xOf(now, width) - NOW_DOT / 2,
     width: NOW_DOT,
@@ -85,7 +85,11 @@ export function DayBar(props: Props) {
   });
   const wanted = [
     ...blocks.map((block) => labelOf(block, colors.text)),
-    ...gaps.slice(0, 1).map((gap) => labelOf(gap, colors.secondary)),
+    // All gaps hold one value, so the first that is wide enough speaks for them.
+    ...gaps
+      .map((gap) => labelOf(gap, colors.secondary))
+      .filter((label) => label.width < label.over.width)
+      .slice(0, 1),
   ];
   const shapes = [...blocks, ...gaps].map(({ box }) => box);
   const obstacles = [...shapes, ...reserved, ...(nowBox ? [nowBox] : [])];

@@ -49,5 +49,5 @@ export function ScreenHeader({ title, subtitle, root, children }: Props) {
 const styles = StyleSheet.create({
   header: { minHeight: size.button, paddingHorizontal: space.xs },
   root: { paddingLeft: space.xl },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: space.sm },
 });

@@ -15,8 +15,8 @@ const TONES = {
   error: { icon: 'alert-circle', color: colors.red, shownMs: 8000 },
 } as const;
 
-/** Keeps a toast above a screen's bottom buttons. */
-const LIFT = size.button + 2 * space.xl;
+/** Keeps a toast above a screen's bottom buttons, and the line of text over them. */
+const LIFT = size.button + 4 * space.xl;
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
