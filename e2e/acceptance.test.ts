@@ -149,12 +149,12 @@ test.describe('in airplane mode', () => {
     await expect(page.getByRole('status').filter({ hasText: /Offline/ })).toBeVisible();
     const reading = page.getByLabel(/Hot water.* 52 /).filter({ visible: true });
     await expect(reading.getByText(/^52/)).toHaveCSS('color', GREYED);
-    await expectAccessible(page);
 
     await openTab(page, 'Control');
     await expect(page.getByRole('switch', { name: 'Boiler' })).toBeDisabled();
     await expect(page.getByRole('button', { name: 'Raise boiler setpoint' })).toBeDisabled();
     await expect(page.getByRole('radio', { name: 'Summer' })).toBeDisabled();
+    await expectAccessible(page);
   }
 
   test.beforeEach(async ({ page, standIn, boiler }) => {

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 export const OWNER_EMAIL = 'owner@example.com';
 const PASSWORD = 'a long enough password';
@@ -34,14 +34,20 @@ export async function untilInstalled(page: Page) {
   await page.evaluate(async () => void (await navigator.serviceWorker.ready));
 }
 
+async function readDatabaseFiles() {
+  const root = await navigator.storage.getDirectory();
+  const folder = await root.getDirectoryHandle('expo-sqlite');
+  let text = '';
+  for await (const entry of folder.values()) {
+    if (entry.kind === 'file') text += await (await entry.getFile()).text();
+  }
+  return text;
+}
+
 /** The bytes of the app's database, as text. A write shows here a moment after it shows on screen. */
-export const cacheOnDisk = (page: Page) =>
-  page.evaluate(async () => {
-    const root = await navigator.storage.getDirectory();
-    const folder = await root.getDirectoryHandle('expo-sqlite');
-    let text = '';
-    for await (const entry of folder.values()) {
-      if (entry.kind === 'file') text += await (await entry.getFile()).text();
-    }
-    return text;
-  });
+export async function cacheOnDisk(page: Page) {
+  let text = '';
+  // A file cannot be read in the middle of a write.
+  await expect(async () => (text = await page.evaluate(readDatabaseFiles))).toPass();
+  return text;
+}
