@@ -4,6 +4,7 @@ import { dayAfter, toWallTime, type Day } from '@boiler/shared/schedule/wallTime
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { DayEditor } from '../../hooks/useDayEditor';
 import { colors, size, space } from '../../theme';
 import { setpointText } from '../../utils/format';
@@ -41,12 +42,18 @@ export function FaultCard({ editor, fault }: { editor: DayEditor; fault: Fault }
   const { draft, scale, readOnly } = editor.week;
   const { start, end } = 'span' in fault ? fault.span : { start: 0, end: 0 };
 
+  const name = t(`dayEditor.fault.${fault.kind}`, {
+    start: toWallTime(start),
+    end: toWallTime(end),
+  });
+  useAnnouncement(name);
+
   return (
     <Card edge={colors.red} style={styles.card}>
       <Row accessible role="alert" aria-live="assertive" style={styles.line}>
         <Icon name="alert-circle" size={16} color={colors.red} />
         <Text weight="bold" style={styles.words}>
-          {t(`dayEditor.fault.${fault.kind}`, { start: toWallTime(start), end: toWallTime(end) })}
+          {name}
         </Text>
       </Row>
       {(readOnly ? [] : fixesFor(draft.days, fault)).map((fix) => (

@@ -35,12 +35,13 @@ export function HeldBlock({ color, filled, ...inHand }: Props) {
   const placement = usePlacement(inHand);
   const { height } = inHand;
 
-  const blockStyle = useAnimatedStyle(() => {
+  // Apart from the look, so that moving a block sets nothing but its position.
+  const position = useAnimatedStyle(() => ({ transform: [{ translateX: placement.get().left }] }));
+  const look = useAnimatedStyle(() => {
     const { left, right, overlapping } = placement.get();
     const fill = overlapping ? OVERLAPPING_FILL : color;
     return {
-      width: right - left,
-      transform: [{ translateX: left }],
+      width: Math.round(right - left),
       backgroundColor: filled ? fill : 'transparent',
       borderColor: overlapping ? colors.red : colors.text,
     };
@@ -48,7 +49,7 @@ export function HeldBlock({ color, filled, ...inHand }: Props) {
 
   return (
     <>
-      <Animated.View style={[styles.block, { height }, blockStyle]} />
+      <Animated.View style={[styles.block, { height }, look, position]} />
       {EDGES.map((edge) => (
         <Handle key={edge} edge={edge} placement={placement} bottom={handleBottom(height)} />
       ))}

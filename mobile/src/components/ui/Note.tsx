@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
@@ -19,6 +20,7 @@ interface Props {
 /** One small line: a hint, a reason or an error. An error is announced when it appears. */
 export function Note({ text, tone = 'plain', icon = TONES[tone].icon }: Props) {
   const { color } = TONES[tone];
+  useAnnouncement(tone === 'error' ? text : undefined);
   const announced = tone === 'error' && ({ role: 'alert', 'aria-live': 'assertive' } as const);
   return (
     <Row accessible {...announced}>

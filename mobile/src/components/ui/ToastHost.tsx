@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { announce } from '../../hooks/useAnnouncement';
 import { dismissToast, useToastStore, type ToastLane } from '../../store/toastStore';
 import { colors, radius, size, space } from '../../theme';
 import { Button } from './Button';
@@ -33,8 +34,7 @@ function ToastPill({ lane }: { lane: ToastLane }) {
 
   useEffect(() => {
     if (!toast) return;
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+    announce(toast.message);
     const timer = setTimeout(() => dismissToast(lane), TONES[toast.tone].shownMs);
     return () => clearTimeout(timer);
   }, [lane, toast]);
