@@ -26,13 +26,13 @@ export async function registerWebApp(app: App, root: string | undefined): Promis
     app.get<{ Params: { '*': string } }>(
       '/*',
       { config: { public: true }, schema: { hide: true } },
-      (request, reply) => reply.sendFile(request.params['*'] || 'index.html'),
+      (request, reply) => void reply.sendFile(request.params['*'] || 'index.html'),
     );
   }
 
   app.setNotFoundHandler((request, reply) => {
     // The app's screens have addresses but no files. A missing script or route must stay a 404.
-    if (root && asksForPage(request)) return reply.sendFile('index.html');
+    if (root && asksForPage(request)) return void reply.sendFile('index.html');
     throw new ApiError('notFound', 'There is no such route. /openapi.json lists them.');
   });
 }
