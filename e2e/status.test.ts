@@ -54,9 +54,10 @@ test.describe('a boiler with a past', () => {
     await expect(page.getByRole('slider', { name: 'Outdoor history' })).toBeInViewport({
       ratio: 1,
     });
+    // The simulated past has one outage, some fifteen hours ago.
     for (const name of ['1 hour', '24 hours', '7 days', '30 days']) {
       await page.getByRole('radio', { name }).click();
-      await expect.poll(() => curveStrokes(page)).toBe(1);
+      await expect.poll(() => curveStrokes(page)).toBe(name === '1 hour' ? 1 : 2);
       await expectTidyText(page.locator('body'));
     }
     await expectAccessible(page);
@@ -66,7 +67,7 @@ test.describe('a boiler with a past', () => {
     const readout = page.getByText(/° at (\w+ )?\d\d:\d\d$/);
     const chart = page.getByRole('slider', { name: 'Boiler water history' });
     await page.getByRole('button', { name: /^Boiler water:/ }).click();
-    await expect(page.getByText('No data')).toHaveCount(0);
+    await expect.poll(() => curveStrokes(page)).toBe(2);
 
     await dragFromChart(page, { x: -220, y: 0 });
     await expect(readout).toBeVisible();

@@ -34,6 +34,10 @@ const EXTREME: Partial<OperatingState> = {
   sensors: { return: 48.5, bufferTop: 71, bufferBottom: 38.2, flame: 812, mixer1: 34.5 },
 };
 
+/** The header is left out, since it shortens a long name on purpose. */
+const scrollingPart = (page: Page) =>
+  page.locator('[tabindex="0"]').filter({ visible: true, has: page.getByRole('button') });
+
 async function inspect(page: Page, state: string, shown: string | RegExp) {
   await expect(page.getByText(shown).filter({ visible: true }).first()).toBeVisible();
   const { SCREENSHOTS } = process.env;
@@ -41,7 +45,7 @@ async function inspect(page: Page, state: string, shown: string | RegExp) {
   for (const width of WIDTHS) {
     await test.step(`${state} at ${width}`, async () => {
       await page.setViewportSize({ width, height: 95 * parseInt(textSize) });
-      await expectTidyText(page.locator('body'));
+      await expectTidyText(scrollingPart(page));
       if (!SCREENSHOTS) return;
       await page.screenshot({ path: join(SCREENSHOTS, `${state}-${width}-${textSize}.png`) });
     });

@@ -9,7 +9,7 @@ import { colors, space } from '../../theme';
 import { DASH, setpointText, spokenSetpoint } from '../../utils/format';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { ChartButton } from './ChartButton';
 import { Gauge } from './Gauge';
 import { textInk } from './ink';
 import type { ChartingProps } from './status.types';
@@ -73,9 +73,8 @@ export function BoilerReading({ onChart, ...part }: ChartingProps) {
   );
 
   return (
-    <Touchable
-      aria-label={`${spoken}, ${t('status.setpoint', { value: spokenSetpoint(setC, unit) })}`}
-      accessibilityHint={t('status.chartIt')}
+    <ChartButton
+      spoken={`${spoken}, ${t('status.setpoint', { value: spokenSetpoint(setC, unit) })}`}
       onPress={() => onChart('boiler')}
       style={styles.reading}
     >
@@ -89,7 +88,7 @@ export function BoilerReading({ onChart, ...part }: ChartingProps) {
         </View>
       </Row>
       <Gauge reachedC={celsius && Math.floor(celsius)} targetC={targetC} stale={part.stale} />
-    </Touchable>
+    </ChartButton>
   );
 }
 

@@ -7,7 +7,7 @@ import { statusStore } from '../../store/statusStore';
 import { colors } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { ChartButton } from './ChartButton';
 import { graphicInk, textInk } from './ink';
 import type { ChartingProps } from './status.types';
 import { percentText, spokenFacts, spokenPercent } from './wording';
@@ -36,14 +36,10 @@ export function BurnerRing({ deviceId, stale, onChart }: ChartingProps) {
   const circle = { cx: CENTRE, cy: CENTRE, r: RADIUS, strokeWidth: STROKE };
 
   return (
-    <Touchable
-      aria-label={spokenFacts(
-        t('status.series.power'),
-        spokenPercent(power),
-        stale && t('status.old'),
-      )}
-      accessibilityHint={t('status.chartIt')}
+    <ChartButton
+      spoken={spokenFacts(t('status.series.power'), spokenPercent(power), stale && t('status.old'))}
       onPress={() => onChart('power')}
+      place={styles.place}
       style={[styles.ring, { width: diameter, height: diameter }]}
     >
       <Svg viewBox={`0 0 ${RING_SIZE} ${RING_SIZE}`} style={StyleSheet.absoluteFill}>
@@ -74,11 +70,12 @@ export function BurnerRing({ deviceId, stale, onChart }: ChartingProps) {
       <Text variant="caption" color={colors.secondary}>
         {t('status.path.burner')}
       </Text>
-    </Touchable>
+    </ChartButton>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center', alignSelf: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
+  place: { alignSelf: 'center' },
   value: { marginTop: -2, marginBottom: -4 },
 });

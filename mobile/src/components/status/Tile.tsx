@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, space } from '../../theme';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { ChartButton } from './ChartButton';
 import { textInk } from './ink';
 import { useRoomyColumn } from './useRoomyColumn';
 
@@ -23,10 +22,9 @@ interface Props {
 }
 
 export function Tile({ name, value, suffix, snug, spoken, grey, onChart, children }: Props) {
-  const { t } = useTranslation();
   const { largeText } = useLayout();
   const roomy = useRoomyColumn();
-  const style = [styles.tile, snug && !largeText ? styles.snug : styles.even];
+  const place = snug && !largeText ? styles.snug : styles.even;
   const face = (
     <>
       <Text variant="hint" color={colors.secondary} style={styles.name}>
@@ -53,16 +51,11 @@ export function Tile({ name, value, suffix, snug, spoken, grey, onChart, childre
   );
 
   return onChart ? (
-    <Touchable
-      aria-label={spoken}
-      accessibilityHint={t('status.chartIt')}
-      onPress={onChart}
-      style={style}
-    >
+    <ChartButton spoken={spoken} onPress={onChart} place={place} style={styles.tile}>
       {face}
-    </Touchable>
+    </ChartButton>
   ) : (
-    <View accessible role="group" aria-label={spoken} style={style}>
+    <View accessible role="group" aria-label={spoken} style={[styles.tile, place]}>
       {face}
     </View>
   );
