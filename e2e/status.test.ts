@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { untilInstalled } from './support/app.ts';
+import { cacheOnDisk, untilInstalled } from './support/app.ts';
 import { expectAccessible } from './support/axe.ts';
 import { expect, test } from './support/fixtures.ts';
 import { expectTidyText } from './support/layout.ts';
@@ -85,8 +85,11 @@ test.describe('a boiler with a past', () => {
     await expect(readout).toBeHidden();
   });
 
-  test('opens offline from a cold start, with its chart', async ({ page, context }) => {
-    await expect(page.getByRole('slider')).toBeVisible();
+  test('opens offline from a cold start, with its chart', async ({ page, context, standIn }) => {
+    await expect.poll(() => curveStrokes(page)).toBe(2);
+    // Writes go in order, so once this later one has begun, the chart is safely stored.
+    await standIn.script({ snapshot: { roomTempC: 9.7 } });
+    await expect.poll(() => cacheOnDisk(page)).toContain('"roomTempC":9.7');
     await untilInstalled(page);
     await context.setOffline(true);
     await page.reload();

@@ -30,6 +30,7 @@ export function ActiveAlarms(part: PartProps) {
 const styles = StyleSheet.create({
   link: {
     minHeight: size.target,
+    paddingVertical: space.lg,
     marginVertical: -space.lg,
     flexDirection: 'row',
     alignItems: 'center',
