@@ -12,14 +12,14 @@ test('check 6: a cleared alarm moves to the history, and a command event is logg
   await standIn.script({ raiseAlarm: { code: 8, text: 'Ignition failed', resettable: true } });
   await openTab(page, 'Alarms');
   const rows = page.getByRole('article');
-  await expect(rows.filter({ hasText: 'code 08 · active' })).toBeVisible();
+  await expect(rows.filter({ hasText: 'code 08 · raised' })).toBeVisible();
   await expectAccessible(page);
 
   await press(page, 'Clear Ignition failed');
 
   await expect(page.getByText('No active alarms')).toBeVisible();
   await expect(
-    rows.filter({ hasText: /Ignition failed.*code 08 · cleared \d\d:\d\d/ }),
+    rows.filter({ hasText: /Ignition failed.*code 08 · cleared\s*\d\d:\d\d/ }),
   ).toBeVisible();
   expect(await api('GET', `/devices/${boiler.id}/alarms`)).toMatchObject([
     { code: 8, clearedAt: expect.any(String) },

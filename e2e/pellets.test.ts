@@ -24,7 +24,7 @@ test('check 7: 150 kg less 3000 s at 10 g/s is 30 kg used, 120 kg and 60%', asyn
 
   await expect(page.getByText('30 kg used today')).toBeVisible();
   await expect(page.getByText('120 kg', { exact: true })).toBeVisible();
-  await expect(page.getByText('60%', { exact: true })).toBeVisible();
+  await expect(hopper(page).locator('..').getByText('60%', { exact: true })).toBeVisible();
   await expect(page.getByText('Days left: —')).toBeVisible();
   await expect(
     page

@@ -10,9 +10,9 @@ const modeEvent = (id) => ({
   deviceId: SAMPLE_DEVICE_ID,
   at: SAMPLE_INSTANT,
   kind: 'mode',
-  text: `Event ${id}`,
+  text: 'Mode: Other',
   by: null,
-  detail: { kind: 'mode', mode: 'work', modeText: null },
+  detail: { kind: 'mode', mode: 'other', modeText: `Event ${id}` },
 });
 
 const countdown = (from) => Array.from({ length: from }, (_, index) => from - index);

@@ -49,7 +49,11 @@ export function PelletsScreen({ deviceId }: TabProps) {
               )
             }
           />
-          <RefillForm device={device} refusal={refusal} />
+          <RefillForm
+            device={device}
+            refusal={refusal}
+            levelIsSensed={pellets.source === 'sensor'}
+          />
           <ConsumptionCard device={device} pellets={pellets} />
           <RefillList device={device} editable={refusal === undefined} />
         </>

@@ -7,8 +7,8 @@ export const alarms = {
   empty: 'Nothing here yet',
   emptyHint: 'Alarms, mode changes, commands and refills appear here as they happen.',
   about: {
-    activeAlarm: 'Alarm · code {{code}} · active',
-    clearedAlarm: 'Alarm · code {{code}} · cleared {{time}}',
+    raisedAlarm: 'Alarm · code {{code}} · raised',
+    clearedAlarm: 'Alarm · code {{code}} · cleared',
     mode: 'Mode change',
     command: 'Command by {{who}} · {{outcome}}',
     refill: 'Refill by {{who}}',

@@ -32,6 +32,8 @@ export const pellets = {
     title: 'Log refill',
     amount: 'Added (kg)',
     byABag: 'by a bag',
+    amountHint: 'Type the weight, or step by bags of {{bag}}',
+    sensorLeads: 'The level above comes from the boiler, so a refill here does not move it.',
     bags_one: '{{count}} bag of {{bag}}',
     bags_other: '{{count}} bags of {{bag}}',
     date: 'Date',

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { MODE_LOOK } from '../../constants/modes';
 import { colors, radius, space } from '../../theme';
-import { alarmCodeText, clockText, momentText } from '../../utils/format';
+import { alarmCodeText, clockText } from '../../utils/format';
 import { Divider } from '../ui/Divider';
 import { Icon, type IconName } from '../ui/Icon';
 import { Overline } from '../ui/Overline';
@@ -25,18 +25,20 @@ interface Look {
   about: string;
 }
 
-function lookOf({ event: { detail, by, at }, readerId, timeZone }: Props): Look {
+function lookOf({ event: { detail, by }, readerId }: Props): Look {
   const who =
     by && by.id === readerId ? t('alarms.you') : (by?.displayName ?? t('alarms.formerMember'));
 
   switch (detail.kind) {
     case 'alarm': {
       const code = alarmCodeText(detail.code);
-      if (!detail.clearedAt)
-        return { ...MODE_LOOK.alarm, about: t('alarms.about.activeAlarm', { code }) };
-      const time = momentText(detail.clearedAt, Date.parse(at), timeZone);
-      const about = t('alarms.about.clearedAlarm', { code, time });
-      return { icon: 'check-circle', color: colors.good, about };
+      return detail.clearedAt
+        ? {
+            icon: 'check-circle',
+            color: colors.good,
+            about: t('alarms.about.clearedAlarm', { code }),
+          }
+        : { ...MODE_LOOK.alarm, about: t('alarms.about.raisedAlarm', { code }) };
     }
     case 'mode':
       return { ...MODE_LOOK[detail.mode], about: t('alarms.about.mode') };
@@ -52,6 +54,12 @@ function lookOf({ event: { detail, by, at }, readerId, timeZone }: Props): Look 
       return { icon: 'database', color: colors.secondary, about };
     }
   }
+}
+
+/** The line beneath already says "Alarm" or "Mode change", which the server's sentence repeats. */
+function titleOf({ detail, text }: DeviceEvent): string {
+  if (detail.kind === 'alarm') return detail.text || text;
+  return detail.kind === 'mode' ? (detail.modeText ?? t(`common.mode.${detail.mode}`)) : text;
 }
 
 export function EventRow(props: Props) {
@@ -71,7 +79,7 @@ export function EventRow(props: Props) {
         <Row accessible role="article" gap={space.lg} style={styles.row}>
           <Icon name={icon} color={color} />
           <View style={styles.words}>
-            <Text weight="medium">{event.text}</Text>
+            <Text weight="medium">{titleOf(event)}</Text>
             <Text variant="hint" color={colors.secondary}>
               {about}
             </Text>

@@ -29,9 +29,10 @@ interface Props {
   device: Device;
   /** Why no refill can be logged now. */
   refusal: string | undefined;
+  levelIsSensed: boolean;
 }
 
-export function RefillForm({ device, refusal }: Props) {
+export function RefillForm({ device, refusal, levelIsSensed }: Props) {
   const { t } = useTranslation();
   const { bagSizeKg, hopperCapacityKg } = device;
   const now = useNow(MINUTE_MS);
@@ -71,6 +72,7 @@ export function RefillForm({ device, refusal }: Props) {
     );
   };
 
+  const bag = kgText(bagSizeKg);
   const dateLabel = refillDateText(date, now, device.timeZone);
   return (
     <Card>
@@ -91,7 +93,11 @@ export function RefillForm({ device, refusal }: Props) {
         control={control}
         name="kg"
         label={t('pellets.refill.amount')}
-        hint={t('pellets.refill.bags', { count: Math.max(0, bags), bag: kgText(bagSizeKg) })}
+        hint={
+          bags > 0
+            ? t('pellets.refill.bags', { count: bags, bag })
+            : t('pellets.refill.amountHint', { bag })
+        }
         inputMode="decimal"
         readOnly={!!refusal}
         before={bagButton(-1)}
@@ -100,6 +106,7 @@ export function RefillForm({ device, refusal }: Props) {
       />
       {error !== undefined && <Note tone="error" text={error} />}
       <Button label={t('pellets.refill.submit')} busy={busy} disabled={!!refusal} onPress={log} />
+      {levelIsSensed && <Note text={t('pellets.refill.sensorLeads')} />}
       {refusal !== undefined && <Note text={refusal} />}
       {choosingDate && (
         <RefillDateSheet
