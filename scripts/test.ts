@@ -16,7 +16,10 @@ if (!findChromium()) installBrowser();
 run('prettier --check .');
 run('npm run typecheck');
 run('npm run lint');
+const { TEST_DATABASE_URL } = process.env;
+delete process.env.TEST_DATABASE_URL;
 run('vitest run');
+if (TEST_DATABASE_URL) run('vitest run server/ faults/', '.', { TEST_DATABASE_URL });
 run('jest', 'mobile');
 // Phone bundles catch imports that only the web accepts. Hermes' compiler has no Linux build for Arm.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
