@@ -1,5 +1,5 @@
 import type { Series } from '@boiler/shared/status/series';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -48,6 +48,9 @@ function Readings({ scrollTo, ...part }: PartProps & { scrollTo: (y: number) => 
   const columns = useRef<View>(null);
   const chart = useRef<View>(null);
 
+  // What lies below a phone's first screen is drawn a moment later, so that the top comes sooner.
+  const showsRest = useDeferredValue(true, false);
+
   function onChart(chosen: Series) {
     setSeries(chosen);
     if (columns.current) chart.current?.measureLayout(columns.current, (_, y) => scrollTo(y));
@@ -63,12 +66,16 @@ function Readings({ scrollTo, ...part }: PartProps & { scrollTo: (y: number) => 
         <TargetCard deviceId={part.deviceId} />
         <MainTemperatures onChart={onChart} {...part} />
         <HeatPath onChart={onChart} {...part} />
-        <PelletLine deviceId={part.deviceId} />
+        {showsRest && <PelletLine deviceId={part.deviceId} />}
       </View>
       <View ref={chart} collapsable={false} style={column}>
-        <HistoryCard series={series} onChart={setSeries} {...part} />
-        <MoreTemperatures onChart={onChart} {...part} />
-        <TodayFigures {...part} />
+        {showsRest && (
+          <>
+            <HistoryCard series={series} onChart={setSeries} {...part} />
+            <MoreTemperatures onChart={onChart} {...part} />
+            <TodayFigures {...part} />
+          </>
+        )}
       </View>
     </View>
   );
