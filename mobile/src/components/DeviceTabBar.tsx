@@ -24,7 +24,11 @@ export function DeviceTabBar({ deviceId, state, navigation }: Props) {
 
   // The bar scrolls from its start at the first tab to its end at the last.
   const x = (Math.max(0, contentWidth - width) * state.index) / (state.routes.length - 1);
-  useEffect(() => scroller.current?.scrollTo({ x, animated: false }), [x]);
+  const overflows = contentWidth > width;
+  useEffect(() => {
+    // In a browser, scrolling forces a layout of the whole screen, which delays its first frame.
+    if (overflows) scroller.current?.scrollTo({ x, animated: false });
+  }, [overflows, x]);
 
   return (
     <View style={styles.bar}>
