@@ -39,7 +39,7 @@ export function EditSheet<Value>(props: Props<Value>) {
   } = props;
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(z.object({ typed: schema as z.ZodType<unknown, string> })),
+    resolver: zodResolver(z.object({ typed: schema })),
     defaultValues: { typed: initialText },
   });
   const { submit, busy, error } = useSubmit(async ({ typed }: { typed: unknown }) => {
