@@ -1,6 +1,13 @@
-import { closeSync, existsSync, fsyncSync, openSync, readFileSync } from 'node:fs';
+import {
+  closeSync,
+  existsSync,
+  fsyncSync,
+  openSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} from 'node:fs';
 import { dirname } from 'node:path';
-import writeFileAtomic from 'write-file-atomic';
 import { z } from 'zod';
 
 const FORMAT_VERSION = 1;
@@ -42,7 +49,10 @@ export class SavedFile<Content extends object> {
     // What the next start could not load must not be written.
     this.schema.parse(content);
     const text = JSON.stringify({ version: FORMAT_VERSION, content });
-    writeFileAtomic.sync(this.path, text, { mode: 0o600 });
+    // `writeFileSync` fails where a filling disk takes only a part, which a single write would not.
+    const draft = `${this.path}.draft`;
+    writeFileSync(draft, text, { mode: 0o600, flush: true });
+    renameSync(draft, this.path);
     flushFolder(dirname(this.path));
     return content;
   }
