@@ -6,7 +6,6 @@ import { sampleOf, type Sample } from '../history/sample.ts';
 
 /** What is kept of a report. */
 export interface KeptReading extends MeteredReport {
-  backlog: boolean;
   pelletLevelPct: number | null;
   sample: Sample;
 }

@@ -12,11 +12,12 @@ const NOON = MIDNIGHT + 12 * HOUR_MS;
 const report = (
   seq: number,
   feederSecondsToday: number | null,
-  { at = NOON + seq * MINUTE_MS, bootId = 'first-boot' } = {},
+  { at = NOON + seq * MINUTE_MS, bootId = 'first-boot', backlog = false } = {},
 ): MeteredReport => ({
   bootId,
   seq,
   at,
+  backlog,
   count: countOf({ feederSecondsToday, burntKgToday: null }, at),
 });
 
@@ -69,6 +70,11 @@ describe('counting what was burnt', () => {
     expect(kgOf(usesOf(before, report(2, 1100, { at: NOON + jump })))).toBe(11);
   });
 
+  it('counts nothing twice when the gateway reboots after the clock was set back', () => {
+    const rebooted = report(0, 2000, { bootId: 'another-boot', at: NOON - 5 * HOUR_MS });
+    expect(kgOf(usesOf(report(9, 1800), rebooted))).toBe(20);
+  });
+
   it('knows that a counter started again during a night without reports', () => {
     const uses = usesOf(report(1, 1000), report(2, 1500, { at: NOON + DAY_MS })).slice(1);
     expect([kgOf(uses), hoursOf(uses)]).toEqual([15, 12]);
@@ -104,7 +110,7 @@ describe('counting what was burnt', () => {
       const made = steps.map(({ minutes, seconds, reboots }, seq) => {
         at += minutes * MINUTE_MS;
         if (reboots) boot += 1;
-        return report(seq, seconds, { at, bootId: `boot-${boot}` });
+        return report(seq, seconds, { at, bootId: `boot-${boot}`, backlog: true });
       });
       const twice = [...made, ...made];
       const arriving = fc.shuffledSubarray(twice, { minLength: twice.length });

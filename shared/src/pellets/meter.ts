@@ -6,6 +6,7 @@ const MAX_RUNS = 32;
 
 export interface MeteredReport extends ReportKey {
   at: number;
+  backlog: boolean;
   /** Null where the boiler gave no counter. */
   count: Count | null;
 }
@@ -26,7 +27,7 @@ export type Meter = readonly Run[];
 const isCounted = (meter: Meter, { bootId, seq }: ReportKey) =>
   meter.some((run) => run.bootId === bootId && run.fromSeq <= seq && seq <= run.toSeq);
 
-/** Drops repeats, and groups the rest into unbroken sequences. */
+/** Drops repeats, and groups the rest into unbroken sequences, oldest first. */
 function newSequences(meter: Meter, reports: MeteredReport[]): MeteredReport[][] {
   const ordered = reports
     .filter((report) => !isCounted(meter, report))
@@ -40,15 +41,19 @@ function newSequences(meter: Meter, reports: MeteredReport[]): MeteredReport[][]
     if (step === 1) sequence?.push(report);
     else if (step > 1) sequences.push([report]);
   }
-  return sequences;
+  return sequences.sort(([a], [b]) => (a?.at ?? 0) - (b?.at ?? 0));
 }
 
-/** Within one boot the sequence gives the order, so a clock that jumps cannot change it. */
-function placeOf(meter: Meter, { bootId, fromSeq, startedAt }: Run): number {
+/**
+ * Within one boot the sequence gives the order, and a new boot that reports live is the latest, so a
+ * clock that jumps changes neither. Only a boot that began and ended unheard is placed by its time.
+ */
+function placeOf(meter: Meter, { bootId, fromSeq, startedAt }: Run, isLive: boolean): number {
   const earlier = meter.findLastIndex((run) => run.bootId === bootId && run.toSeq < fromSeq);
   if (earlier >= 0) return earlier + 1;
   const later = meter.findIndex((run) => run.bootId === bootId);
-  return later >= 0 ? later : meter.findLastIndex((run) => run.startedAt <= startedAt) + 1;
+  if (later >= 0) return later;
+  return isLive ? meter.length : meter.findLastIndex((run) => run.startedAt <= startedAt) + 1;
 }
 
 const join = (earlier: Run, later: Run): Run => ({
@@ -90,6 +95,7 @@ export function countReports(
   timeZone: string,
 ): { meter: Meter; uses: Use[] } {
   const runs = [...meter];
+  const liveBoots = new Set(reports.filter(({ backlog }) => !backlog).map(({ bootId }) => bootId));
   const uses = newSequences(meter, reports).flatMap((sequence) => {
     const [head] = sequence;
     if (!head) return [];
@@ -102,7 +108,7 @@ export function countReports(
       first: counts[0] ?? null,
       last: counts.at(-1) ?? null,
     };
-    const place = placeOf(runs, run);
+    const place = placeOf(runs, run, liveBoots.has(run.bootId));
     const before = runs.findLast(({ last }, index) => last && index < place)?.last ?? null;
     const after = runs.find(({ first }, index) => first && index >= place)?.first ?? null;
     runs.splice(place, 0, run);
