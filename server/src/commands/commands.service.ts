@@ -23,6 +23,10 @@ type Outcome = 'accepted' | 'rejected' | 'timeout';
 
 const deadlineOf = (command: CommandRow) => command.createdAt + COMMAND_DEADLINE_MS;
 
+/** One from the future was taken before the clock was set back, and nobody knows how long ago. */
+const isOverdue = ({ createdAt }: CommandRow, now: number) =>
+  Math.abs(now - createdAt) >= COMMAND_DEADLINE_MS;
+
 /** The device must be locked. The same id again gives the first command as it now stands. */
 export async function queueCommand(
   work: Work,
@@ -81,7 +85,7 @@ export async function releaseCommands(
   const underWay: { command: CommandRequest; deadline: BootTime }[] = [];
   for (const row of open) {
     const isHeldBack = row.state === 'pending' && busySlots.has(row.slot);
-    if (isHeldBack || deadlineOf(row) <= work.now) continue;
+    if (isHeldBack || isOverdue(row, work.now)) continue;
     const deadline = row.deadline ?? toJson(controllerTimeAt(deadlineOf(row)));
     if (row.state === 'pending') await changeCommand(work, row, { state: 'sent', deadline });
     underWay.push({
@@ -143,6 +147,6 @@ export async function timeOutCommands(work: Work, deviceId: string): Promise<voi
   const device = await lockDevice(work, deviceId);
   if (!device) return;
   for (const command of await openCommandsOf(work.db, deviceId)) {
-    if (deadlineOf(command) <= work.now) await conclude(work, device, command, 'timeout', null);
+    if (isOverdue(command, work.now)) await conclude(work, device, command, 'timeout', null);
   }
 }

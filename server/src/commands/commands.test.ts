@@ -129,6 +129,19 @@ describe('a command without an answer', () => {
     expect((await reread(command)).state).toBe('timeout');
   });
 
+  it('times out unsent when the clock is set back, and does not wait for it to catch up', async () => {
+    const { server, clock, controller, send, reread } = await household();
+    await controller.disconnect();
+    const command = await send('power', { on: false });
+    clock.jump(-HOUR_MS);
+
+    await controller.connect();
+    await controller.roundTrip();
+    await server.advance(1000);
+    expect(controller.link.all('command:run')).toEqual([]);
+    expect((await reread(command)).state).toBe('timeout');
+  });
+
   it('is delivered after a restart with only the time that it has left', async () => {
     const { server, clock, controller, send, reread } = await household();
     await controller.disconnect();

@@ -10,12 +10,18 @@ const SWEEP_MS = SECOND_MS;
 /** Deadlines are read from the table, so any server ends them, whichever took the command. */
 export function watchDeadlines(context: Context): void {
   context.jobs.repeat('command deadlines', SWEEP_MS, async () => {
+    const now = context.clock.now();
     const overdue = await context.db
       .selectFrom('commands')
       .select('deviceId')
       .distinct()
       .where('resolvedAt', 'is', null)
-      .where('createdAt', '<=', context.clock.now() - COMMAND_DEADLINE_MS)
+      .where((command) =>
+        command.or([
+          command('createdAt', '<=', now - COMMAND_DEADLINE_MS),
+          command('createdAt', '>=', now + COMMAND_DEADLINE_MS),
+        ]),
+      )
       .execute();
     for (const { deviceId } of overdue) {
       await transact(context, (work) => timeOutCommands(work, deviceId));
