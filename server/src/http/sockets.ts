@@ -8,6 +8,7 @@ import { withoutNul } from './json.ts';
 
 /** A peer with this much unread has stopped reading, and would hold the server's memory. */
 const MAX_UNSENT_BYTES = 4 * MAX_MESSAGE_BYTES;
+const MAX_GATHERED_BYTES = 64 * 1024;
 /** How long a peer has to confirm a close before its connection is cut. */
 const CLOSE_TIMEOUT_MS = 2000;
 const SOCKET_OPTIONS = {
@@ -32,9 +33,18 @@ export function readFrame(data: RawData): unknown {
   }
 }
 
+const streams = new WeakMap<WebSocket, Duplex>();
+
+/** The frames that one commit sends to one peer leave together, since a write costs more than a frame. */
 export function sendText(socket: WebSocket, text: string): void {
-  if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-  else socket.send(text);
+  if (socket.bufferedAmount > MAX_UNSENT_BYTES) return socket.terminate();
+  const stream = streams.get(socket);
+  if (stream?.writableCorked === 0) {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
+  socket.send(text);
+  if (socket.bufferedAmount > MAX_GATHERED_BYTES) stream?.uncork();
 }
 
 /** Hands each new socket to the endpoint of its path. */
@@ -49,9 +59,10 @@ export class Sockets {
   readonly upgrade = (request: IncomingMessage, stream: Duplex, head: Buffer): void => {
     const endpoint = this.endpoints.get(request.url ?? '');
     if (endpoint) {
-      this.server.handleUpgrade(request, stream, head, (socket) =>
-        endpoint.accept(socket.on('error', this.logFault)),
-      );
+      this.server.handleUpgrade(request, stream, head, (socket) => {
+        streams.set(socket, stream);
+        endpoint.accept(socket.on('error', this.logFault));
+      });
     } else {
       stream
         .on('error', this.logFault)

@@ -89,16 +89,15 @@ export class Ingest {
       const status = this.known.get(source);
       if (!status) continue;
       const { device, snapshot: before } = status;
-      const { fresh, modeChanges } = foldReports(status, device.id, reports, work.now);
+      const { fresh, modeChanges, snapshots } = foldReports(status, device.id, reports, work.now);
       if (fresh.length === 0) continue;
 
-      const after = status.snapshot;
-      if (after && after !== before) {
-        work.tellWatchers(device.id, { type: 'status:changed', payload: after });
+      for (const payload of snapshots) {
+        work.tellWatchers(device.id, { type: 'status:changed', payload });
       }
       for (const report of modeChanges) events.push(modeEvent(device.id, report));
       changed.push(status);
-      batch.push({ device, reports: fresh, before, after, raisedAlarms: [] });
+      batch.push({ device, reports: fresh, before, after: status.snapshot, raisedAlarms: [] });
     }
 
     await saveStatuses(work, changed);
