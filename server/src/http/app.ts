@@ -1,7 +1,7 @@
 import { SERVER_TIME_HEADER } from '@boiler/shared/contract/common';
 import { MAX_MESSAGE_BYTES } from '@boiler/shared/contract/limits';
 import helmet from '@fastify/helmet';
-import Fastify, { LogController } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context.ts';
 import { ApiError } from './apiError.ts';
@@ -43,8 +43,9 @@ function requireSignIn(app: App, authenticate: Authenticate): void {
 
 /** The Fastify app with all that is common to its routes. */
 export async function createApp(context: Context, options: AppOptions): Promise<App> {
+  const loggerInstance: FastifyBaseLogger = context.log;
   const app: App = Fastify({
-    loggerInstance: context.log,
+    loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_MESSAGE_BYTES,
     trustProxy: options.trustProxy,
