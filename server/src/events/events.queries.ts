@@ -7,30 +7,20 @@ import type { Db } from '../db/database.ts';
 import { ApiError } from '../http/apiError.ts';
 import { describeEvent } from './eventText.ts';
 
-// Pages are in reverse time, and a backlog adds events to the past. So pages stay steady only when
-// they leave out all that was recorded after the first page was read. Where the newest event is
-// not the last recorded, its id names that one too: `<own>-<last recorded>`.
-const UP_TO = /^(?:\d{1,15}-)?(\d{1,15})$/;
+const EVENT_ID = /^\d{1,15}$/;
 
 function selectEvents(db: Db, deviceId: string, kind: EventKind | undefined) {
   const all = db.selectFrom('events').where('deviceId', '=', deviceId);
   return kind ? all.where('kind', '=', kind) : all;
 }
 
-async function lastRecordedId(
-  db: Db,
-  deviceId: string,
-  { kind, upTo }: EventQuery,
-): Promise<number> {
-  if (upTo) {
-    const [, id] = UP_TO.exec(upTo) ?? [];
-    if (!id) throw new ApiError('invalid', 'upTo: Must be the id of the first page’s first event');
-    return Number(id);
-  }
-  const { id } = await selectEvents(db, deviceId, kind)
-    .select(({ fn }) => fn.max<number | null>('id').as('id'))
-    .executeTakeFirstOrThrow();
-  return id ?? 0;
+/** The event at which the pages begin, so that newer ones do not shift them. */
+async function findFirstEvent(db: Db, deviceId: string, upTo: string) {
+  const events = selectEvents(db, deviceId, undefined).select(['at', 'id']);
+  const event =
+    EVENT_ID.test(upTo) && (await events.where('id', '=', Number(upTo)).executeTakeFirst());
+  if (!event) throw new ApiError('invalid', 'upTo: Must be the id of the first page’s first event');
+  return event;
 }
 
 export async function pageOfEvents(
@@ -39,11 +29,16 @@ export async function pageOfEvents(
   query: EventQuery,
   unit: TempUnit,
 ): Promise<DeviceEvent[]> {
-  const lastId = await lastRecordedId(db, deviceId, query);
+  let events = selectEvents(db, deviceId, query.kind);
+  if (query.upTo) {
+    const first = await findFirstEvent(db, deviceId, query.upTo);
+    events = events.where((row) =>
+      row(row.refTuple('at', 'id'), '<=', row.tuple(first.at, first.id)),
+    );
+  }
   // The index alone finds the page, so the rows that it skips are never read.
-  const page = selectEvents(db, deviceId, query.kind)
+  const page = events
     .select('id')
-    .where('id', '<=', lastId)
     .orderBy('at', 'desc')
     .orderBy('id', 'desc')
     .limit(EVENTS_A_PAGE)
@@ -57,11 +52,10 @@ export async function pageOfEvents(
     .orderBy('events.id', 'desc')
     .execute();
 
-  return rows.map(({ id, at, kind, byUserId, name, ...row }, index) => {
+  return rows.map(({ id, at, kind, byUserId, name, ...row }) => {
     const detail = fromJson(row.detail);
-    const isNewest = query.page === 1 && index === 0;
     return {
-      id: isNewest && id !== lastId ? `${id}-${lastId}` : String(id),
+      id: String(id),
       deviceId,
       at: toInstant(at),
       kind,
