@@ -28,6 +28,9 @@ describe.runIf(TEST_DATABASE_URL)('two servers on one database', () => {
     expect((await owner.post('/devices/pair', request)).status).toBe(202);
     await controller.connect();
     const { body: device } = await owner.post('/devices/pair', request);
+    await controller.report({ boilerTempC: 61 });
+    expect((await owner.read(`/devices/${device.id}`)).online).toBe(true);
+    expect((await owner.read(`/devices/${device.id}/status`)).boilerTempC).toBe(61);
 
     await owner.delete(`/devices/${device.id}`);
     expect(await controller.link.next('pairing:ended')).toEqual({});
@@ -53,6 +56,9 @@ describe.runIf(TEST_DATABASE_URL)('two servers on one database', () => {
     await controller.answerNext();
     await controller.report({}, { alarms: [] });
     expect((await live.next('alarms:changed')).active).toEqual([]);
+    expect(await owner.read(`${path}/alarms`)).toContainEqual(
+      expect.objectContaining({ id: '0', clearedAt: expect.any(String) }),
+    );
 
     const { body: ignored } = await owner.command(device.id, 'power', { on: false });
     await far.advance(COMMAND_DEADLINE_MS);
@@ -60,8 +66,8 @@ describe.runIf(TEST_DATABASE_URL)('two servers on one database', () => {
     expect(await owner.read(`${path}/events?kind=command`)).toHaveLength(3);
   });
 
-  it('warn of low pellets once', async () => {
-    const { owner, live, controller, path } = await fleet();
+  it('warn of low pellets once, and again only after a refill', async () => {
+    const { far, owner, live, controller, path } = await fleet();
     await owner.post(`${path}/refills`, { id: randomUUID(), kg: 42 });
     for (const feederSecondsToday of [400, 800]) {
       await controller.report({ feederSecondsToday });
@@ -69,6 +75,13 @@ describe.runIf(TEST_DATABASE_URL)('two servers on one database', () => {
     }
     expect((await live.next('notification:added')).kind).toBe('lowPellets');
     expect(await owner.read('/notifications')).toHaveLength(1);
+
+    await far.advance(1000);
+    await owner.post(`${path}/refills`, { id: randomUUID(), kg: 30 });
+    await far.advance(1000);
+    await controller.report({ feederSecondsToday: 3800 });
+    expect((await owner.read(`${path}/pellets`)).levelPct).toBe(17);
+    expect(await owner.read('/notifications')).toHaveLength(2);
   });
 
   it('let a controller move over, and count its repeated report once', async () => {
