@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { eventually } from '@boiler/controller/testing/fakeCloud';
 import { temporaryFolder } from '@boiler/controller/testing/rig';
@@ -24,9 +25,8 @@ async function setUp({ scripted = true, dataDir = temporaryFolder() } = {}) {
 
 async function setUpPaired(options?: Parameters<typeof setUp>[0]) {
   const parts = await setUp(options);
-  const { owner, play } = parts;
+  const { owner } = parts;
   const { body: device } = await owner.post('/devices/pair', STAND_IN);
-  await play({});
 
   const path = `/devices/${device.id}`;
   async function outcomeOf(type: string, payload: object) {
@@ -39,6 +39,12 @@ async function setUpPaired(options?: Parameters<typeof setUp>[0]) {
   }
   return { ...parts, device, path, outcomeOf, status: () => owner.read(`${path}/status`) };
 }
+
+test('is online, and takes a command, as soon as pairing is answered', async () => {
+  const { device, outcomeOf } = await setUpPaired();
+  expect(device.online).toBe(true);
+  expect(await outcomeOf('boilerSet', { setC: 70 })).toBe('accepted');
+});
 
 describe('a script', () => {
   test('is stored by the time that it is answered', async () => {
@@ -55,6 +61,19 @@ describe('a script', () => {
     await play({ snapshot: null, raiseAlarm: { code: 8, text: 'Ignition failed' } });
     expect(await status()).toMatchObject({ mode: 'alarm', boilerTempC: 61.8 });
     expect(await owner.read(`${path}/alarms`)).toMatchObject([{ code: 8, resettable: true }]);
+  });
+
+  test('has raised its pellet warning by the time that it is answered', async () => {
+    const { owner, path, play } = await setUpPaired();
+    const warningsAt = async (feederSecondsToday: number) => {
+      await play({ feederSecondsToday });
+      return (await owner.read('/notifications')).length;
+    };
+    await owner.post(`${path}/refills`, { id: randomUUID(), kg: 42 });
+
+    expect([await warningsAt(200), await warningsAt(400), await warningsAt(900)]).toEqual([
+      0, 1, 1,
+    ]);
   });
 
   test('chooses how commands end, and reports go on without answers', async () => {
