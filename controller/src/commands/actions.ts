@@ -25,14 +25,12 @@ export interface Turn {
 
 /** Resolves with the boiler as it is once the action has read back. */
 export async function carryOut(action: BoilerAction, turn: Turn): Promise<BoilerState> {
-  const { boiler, state, isInTime } = turn;
-  const obstacle = obstacleTo(action, state.description.capabilities);
+  const obstacle = obstacleTo(action, turn.state.description.capabilities);
   if (obstacle) throw new Refusal(obstacle.error);
 
   switch (action.type) {
     case 'power':
-      if (state.reading.boilerOn === action.payload.on) return state;
-      return boiler.write({ type: 'power', on: action.payload.on }, isInTime);
+      return switchPower(action.payload.on, turn);
     case 'boilerSet':
       return setBase('ch', action.payload.setC, turn);
     case 'dhwSet':
@@ -46,6 +44,13 @@ export async function carryOut(action: BoilerAction, turn: Turn): Promise<Boiler
     case 'clearAlarm':
       return clearAlarm(action.payload.alarmId, turn);
   }
+}
+
+function switchPower(on: boolean, { boiler, state, isInTime }: Turn) {
+  const { boilerOn, mode } = state.reading;
+  // A boiler that is burning out after Off can still read as on, and would stop unless told again.
+  const mayBeStopping = boilerOn && mode === 'extinguishing';
+  return boilerOn === on && !mayBeStopping ? state : boiler.write({ type: 'power', on }, isInTime);
 }
 
 const setBase = (circuit: Circuit, setC: number, { heating, state, isInTime }: Turn) =>

@@ -28,6 +28,15 @@ test('a command that arrives twice runs once, also across a crash', async () => 
   expect(boiler.written()).toEqual([70]);
 });
 
+test('On is written to a boiler that is burning out, and not to one that is burning', async () => {
+  const { cloud, boiler } = await setUpPaired();
+  const switchOn = () => cloud.run({ type: 'power', payload: { on: true } });
+  expect([await switchOn(), boiler.writes]).toEqual([null, []]);
+
+  boiler.disguise = (state) => ({ ...state, reading: { ...state.reading, mode: 'extinguishing' } });
+  expect([await switchOn(), boiler.writes]).toEqual([null, [{ type: 'power', on: true }]]);
+});
+
 test('a command past its deadline is refused, whatever the wall clock says', async () => {
   const { rig, clock, cloud, boiler, passOffline } = await setUpPaired();
   const late = cloud.commandFor(setTo(70));
