@@ -11,6 +11,7 @@ const TRIES_WHEN_BUSY = 3;
 /** Most firmware adds metadata for `?`, 3.10d wants `??`, and some hangs up on both. */
 const READ_COMMANDS = ['all?', 'all??', 'all'];
 const HELP_PAGE = /Oekofen JSON Interface/i;
+const UNPRINTABLE_START = /^[^!-~]+/;
 
 const notAPanel = () =>
   new BoilerError(
@@ -76,7 +77,7 @@ export class OekofenClient {
   private async readWith(command: string, triesLeft = TRIES_WHEN_BUSY): Promise<Fields> {
     let text: string;
     try {
-      text = (await this.send(command)).trimStart();
+      text = (await this.send(command)).replace(UNPRINTABLE_START, '');
     } catch (error) {
       if (hasFault(error, 'busy') && triesLeft > 1) return this.readWith(command, triesLeft - 1);
       throw error;

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import type { BoilerChange } from '../driver.types.ts';
 import type { Mishap } from '../testing/fakeBoiler.ts';
 import { ANY_TIME, oekofenRig } from '../testing/rigs.ts';
-import { OEKOFEN_SECRETS } from './testing/fakeOekofen.ts';
+import { allReply, OEKOFEN_SECRETS } from './testing/fakeOekofen.ts';
 
 const hotWater = (setC: number): BoilerChange => ({ type: 'setpoint', circuit: 'dhw', setC });
 const BUSY: Mishap = { status: 401, body: 'Wait at least 2500ms during requests' };
@@ -13,6 +13,13 @@ describe('connecting to an ÖkoFEN', () => {
     const url = `${boiler.url}/${OEKOFEN_SECRETS.password}/all`;
 
     expect((await connect({ url, password: undefined }).read()).reading.boilerTempC).toBe(64.4);
+  });
+
+  it('reads a reply with a byte order mark and Windows line ends', async () => {
+    const { boiler, driver } = await oekofenRig();
+    boiler.mishap = () => ({ body: `\uFEFF${allReply(boiler.sections).replaceAll('\n', '\r\n')}` });
+
+    expect((await driver.read()).reading.boilerTempC).toBe(64.4);
   });
 
   it('asks for the JSON password when it has none, or the web one', async () => {
