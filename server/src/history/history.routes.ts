@@ -1,10 +1,12 @@
 import { DAY_MS } from '@boiler/shared/clock';
+import { isDate } from '@boiler/shared/contract/common';
 import {
   dayFiguresSchema,
   historyQuerySchema,
   historySchema,
   type HistoryQuery,
 } from '@boiler/shared/contract/history';
+import { instantIn } from '@boiler/shared/rules/calendar';
 import type { Period } from '@boiler/shared/status/timeline';
 import type { Context } from '../context.ts';
 import { deviceFor, deviceParamsSchema } from '../devices/access.ts';
@@ -14,9 +16,11 @@ import { unchecked } from '../http/unchecked.ts';
 import { historyOf, todayOf } from './history.service.ts';
 import { recordHistory } from './recording.ts';
 
-function periodOf(query: HistoryQuery, now: number): Period {
-  const to = query.to ? Date.parse(query.to) : now;
-  const from = query.from ? Date.parse(query.from) : to - DAY_MS;
+function periodOf(query: HistoryQuery, timeZone: string, now: number): Period {
+  const instantOf = (bound: string, hour: number) =>
+    isDate(bound) ? instantIn(timeZone, bound, hour) : Date.parse(bound);
+  const to = query.to ? instantOf(query.to, 24) : now;
+  const from = query.from ? instantOf(query.from, 0) : to - DAY_MS;
   if (query.to && from > to) throw new ApiError('invalid', 'from: Must not be after to');
   // Nothing is stored beyond now, and a shorter period is drawn in finer detail.
   return { from, to: Math.min(to, now) };
@@ -38,7 +42,8 @@ export function registerHistory(app: App, context: Context): void {
     },
     async (request) => {
       const device = await deviceFor(context.db, request, 'view');
-      return historyOf(context, device, periodOf(request.query, context.clock.now()));
+      const period = periodOf(request.query, device.timeZone, context.clock.now());
+      return historyOf(context, device, period);
     },
   );
 

@@ -34,6 +34,17 @@ describe('the history', () => {
     expect(alarms).toEqual([{ at, code: 8, text: 'Ignition failed' }]);
   });
 
+  it('takes dates in the boiler’s zone, and an offset whose plus was not encoded', async () => {
+    const { owner, path, clock } = await household();
+    const date = toInstant(clock.now()).slice(0, 10);
+    const countOf = async (query: string) =>
+      (await owner.read(`${path}/history?${query}`)).points.length;
+
+    expect(await countOf(`from=${date}&to=${date}`)).toBe(1);
+    expect(await countOf(`from=${date}T00:00:00+01:00`)).toBe(1);
+    expect(await countOf('from=2020-01-01&to=2020-01-01')).toBe(0);
+  });
+
   it('shows an outage as a gap, until the backlog fills it', async () => {
     const { controller, clock, owner, history, device } = await household();
     const phone = await owner.watch();

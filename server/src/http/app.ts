@@ -27,6 +27,15 @@ function acceptJson(app: App): void {
   );
 }
 
+/** A template filled with nothing, as in `?kind=&page=`, asks for the defaults. */
+function dropBlankParameters(app: App): void {
+  app.addHook('preValidation', (request, _reply, done) => {
+    const parameters = Object.entries(request.query as object);
+    request.query = Object.fromEntries(parameters.filter(([, value]) => value !== ''));
+    done();
+  });
+}
+
 function requireSignIn(app: App, authenticate: Authenticate): void {
   app.decorateRequest('caller');
   app.addHook('onRequest', async (request, reply) => {
@@ -50,11 +59,13 @@ export async function createApp(context: Context, options: AppOptions): Promise<
     bodyLimit: MAX_MESSAGE_BYTES,
     trustProxy: options.trustProxy,
     frameworkErrors: answerError,
+    routerOptions: { ignoreTrailingSlash: true },
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
   acceptJson(app);
+  dropBlankParameters(app);
 
   app.addHook('onSend', (_request, reply, payload, done) => {
     reply.header(SERVER_TIME_HEADER, context.clock.now());

@@ -42,6 +42,25 @@ it('answers every failure in one shape, with the server’s time', async () => {
   expect((await fetch(server.url + path, { method: 'DELETE', headers })).status).toBe(204);
 });
 
+it.each([
+  ['/', ''],
+  ['/events?kind=&page=&upTo=', '/events'],
+  ['/history?from=&to=', '/history'],
+  ['/consumption/?from=&to=', '/consumption'],
+])('reads %j after a device’s address as %j', async (typed, clean) => {
+  const { owner, path } = await startHousehold();
+  const { status, body } = await owner.get(path + typed);
+  expect([status, body]).toEqual([200, await owner.read(path + clean)]);
+});
+
+it('names what is wrong with a field that can take two forms', async () => {
+  const { owner, device, path } = await startHousehold();
+  const override = await owner.command(device.id, 'override', { circuit: 'ch', setC: 60 });
+  const refill = await owner.post(`${path}/refills`, { id: device.id, kg: 15, at: '11.01.2027' });
+  expect(override.body.error.message).toContain('until');
+  expect(refill.body.error.message).toMatch(/^at: .*2027-01-11/);
+});
+
 it('limits each account by itself, and keeps the cause of its own failures from the caller', async () => {
   const server = await TestServer.start({
     logLevel: 'silent',

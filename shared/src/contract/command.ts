@@ -19,10 +19,13 @@ export const commandActionSchema = z.discriminatedUnion('type', [
   action('schedule', revisedWeekSchema.extend({ circuit: circuitSchema })),
   action(
     'override',
-    z.union([
-      z.object({ circuit: circuitSchema, cancel: z.literal(true) }),
-      overrideSchema.extend({ circuit: circuitSchema }),
-    ]),
+    z.union(
+      [
+        z.object({ circuit: circuitSchema, cancel: z.literal(true) }),
+        overrideSchema.extend({ circuit: circuitSchema }),
+      ],
+      'Give a circuit (ch or dhw), with setC and until, or with cancel: true',
+    ),
   ),
   action('settings', controllerSettingsSchema.partial()),
 ]);

@@ -4,6 +4,14 @@ import type { Range } from './limits.ts';
 /** An instant as the API writes it: ISO 8601. */
 export const instantSchema = z.iso.datetime({ offset: true });
 
+/** A date means that day in the boiler's zone. */
+export const instantOrDateSchema = z.union(
+  [instantSchema, z.iso.date()],
+  'Must be a date such as 2027-01-11, or a time such as 2027-01-11T06:00:00Z',
+);
+
+export const isDate = (instantOrDate: string) => !instantOrDate.includes('T');
+
 /** An instant as the controller link writes it: milliseconds since 1970. */
 export const epochMsSchema = z.int().min(0).max(Date.UTC(9999, 0));
 

@@ -45,7 +45,7 @@ export const deviceEventSchema = z.object({
 export type DeviceEvent = z.infer<typeof deviceEventSchema>;
 
 export const eventQuerySchema = z.object({
-  kind: z.preprocess((kind) => (kind === '' ? undefined : kind), eventKindSchema.optional()),
+  kind: eventKindSchema.optional(),
   page: z.coerce.number().int().min(1, 'Pages start at 1').max(1_000_000).default(1),
   /** The id of the first page's first event. It keeps later pages steady while new events arrive. */
   upTo: z.string().max(64).optional(),

@@ -1,11 +1,17 @@
 import { z } from 'zod';
-import { instantSchema } from './common.ts';
+import { instantOrDateSchema, instantSchema } from './common.ts';
 import { lenientModeSchema, measuredSchema, sensorsSchema } from './status.ts';
 
-/** Without `to`, up to now; without `from`, the 24 hours before `to`. */
+/** The plus of an offset that was not percent-encoded arrives as a space. */
+const boundSchema = z
+  .string()
+  .overwrite((text) => text.replace(/ (?=\d\d:\d\d$)/, '+'))
+  .pipe(instantOrDateSchema);
+
+/** Without `to`, up to now; without `from`, the 24 hours before `to`. A date includes its whole day. */
 export const historyQuerySchema = z.object({
-  from: instantSchema.optional(),
-  to: instantSchema.optional(),
+  from: boundSchema.optional(),
+  to: boundSchema.optional(),
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema } from './common.ts';
+import { instantOrDateSchema, instantSchema } from './common.ts';
 
 export const refillSchema = z.object({
   id: z.uuid(),
@@ -17,7 +17,7 @@ export const refillRequestSchema = z.object({
   id: z.uuid(),
   kg: z.number(),
   /** An instant, or a date in the boiler's zone: today counts from now, an earlier day from noon. */
-  at: z.union([instantSchema, z.iso.date()]).optional(),
+  at: instantOrDateSchema.optional(),
   setsLevel: z.boolean().optional(),
 });
 export type RefillRequest = z.infer<typeof refillRequestSchema>;

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../clock.ts';
+import { isDate } from '../contract/common.ts';
 import type { Device } from '../contract/device.ts';
 import type { RefillRequest } from '../contract/pellets.ts';
 import { dateIn, instantIn } from '../rules/calendar.ts';
@@ -36,7 +37,7 @@ export function refillTime(
   if (at === undefined || at === today) return { ok: true, value: now };
   if (at < EARLIEST_REFILL_DATE) return { ok: false, problem: 'tooLongAgo' };
 
-  const instant = at.includes('T') ? Date.parse(at) : instantIn(timeZone, at, NOON);
+  const instant = isDate(at) ? instantIn(timeZone, at, NOON) : Date.parse(at);
   if (instant > now + CLOCK_SLACK_MS) return { ok: false, problem: 'inFuture' };
   return { ok: true, value: Math.min(instant, now) };
 }
