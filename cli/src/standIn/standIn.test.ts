@@ -46,6 +46,12 @@ test('is online, and takes a command, as soon as pairing is answered', async () 
   expect(await outcomeOf('boilerSet', { setC: 70 })).toBe('accepted');
 });
 
+test('answers pairing without a reading when its boiler is silent', async () => {
+  const { owner, play } = await setUp();
+  await play({ boilerAnswers: false });
+  expect((await owner.post('/devices/pair', STAND_IN)).body).toMatchObject({ online: false });
+});
+
 describe('a script', () => {
   test('is stored by the time that it is answered', async () => {
     const { owner, path, play, status } = await setUpPaired();
@@ -162,7 +168,8 @@ test('a restart keeps the pairing, the settings and the alarms, and one folder t
 });
 
 test('unscripted, it brings a week of history and pellet use, and notifies nobody', async () => {
-  const { clock, owner, path, status } = await setUpPaired({ scripted: false });
+  const { clock, owner, path, play, status } = await setUpPaired({ scripted: false });
+  await play({});
   const history = await owner.read(`${path}/history?from=${toInstant(clock.now() - 7 * DAY_MS)}`);
   expect(history.points.length).toBeGreaterThan(100);
   expect(history.alarms).toMatchObject([{ text: 'Ignition failed' }]);
