@@ -43,6 +43,7 @@ describe('a restore', () => {
     await server.restart(async () => (kept = (await restoreInto(server, file))!));
     expect((await owner.get(path)).status).toBe(401);
     expect(await nameNow()).toBe('Before');
+    expect(statSync(kept).mode & 0o777).toBe(0o600);
 
     server.clock.jump(SECOND_MS);
     await server.restart(() => restoreInto(server, kept));

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, rename } from 'node:fs/promises';
+import { chmod, mkdir, rename } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { DEFAULT_MIGRATION_TABLE } from 'kysely';
@@ -83,7 +83,9 @@ export const sqliteBackup: BackupEngine = {
     await mkdir(dirname(plan.keepAs), { recursive: true, mode: 0o700 });
     // A log left beside the restored file would be played into it.
     for (const suffix of ['', '-wal', '-shm']) {
-      if (existsSync(live + suffix)) await rename(live + suffix, plan.keepAs + suffix);
+      if (!existsSync(live + suffix)) continue;
+      await chmod(live + suffix, 0o600);
+      await rename(live + suffix, plan.keepAs + suffix);
     }
     await rename(staged, live);
     return { kept };
