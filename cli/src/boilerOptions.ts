@@ -1,17 +1,27 @@
 import type { Driver } from '@boiler/controller/drivers/driver.types';
 import { REAL_DRIVERS, type RealDriverName } from '@boiler/controller/drivers/realDrivers';
 import type { Clock } from '@boiler/shared/clock';
-import { Option } from 'commander';
+import { InvalidArgumentError, Option } from 'commander';
 
 export interface BoilerOptions {
   driver: RealDriverName;
   url: string;
 }
 
+const DRIVER_NAMES = Object.keys(REAL_DRIVERS);
+
+/** The maker writes ecoNET300. */
+function parseDriverName(text: string): string {
+  const name = text.trim().toLowerCase();
+  if (DRIVER_NAMES.includes(name)) return name;
+  throw new InvalidArgumentError(`Choose ${DRIVER_NAMES.join(' or ')}.`);
+}
+
 export const driverOption = () =>
   new Option('--driver <name>', 'the kind of boiler')
     .env('BOILER_DRIVER')
-    .choices(Object.keys(REAL_DRIVERS))
+    .choices(DRIVER_NAMES)
+    .argParser(parseDriverName)
     .makeOptionMandatory();
 
 export const boilerUrlOption = () =>

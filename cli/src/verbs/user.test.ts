@@ -23,7 +23,7 @@ async function freshInstallation() {
 describe('boiler-monitor user', () => {
   it('adds an account before the first start, and resets it while the server runs', async () => {
     const { user, serve } = await freshInstallation();
-    expect(await user(['add', 'Owner@Example.com'], `${PASSWORD}\r\n`)).toMatchObject({
+    expect(await user(['add', 'Owner@Example.com'], `\uFEFF${PASSWORD}\r\n`)).toMatchObject({
       exitCode: 0,
     });
     const { url, running } = await serve();
