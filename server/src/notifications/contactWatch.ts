@@ -12,6 +12,8 @@ import { notify } from './notifications.service.ts';
 /** Long enough for a router to restart. */
 const SILENCE_MS = 10 * MINUTE_MS;
 const SWEEP_MS = 30 * SECOND_MS;
+/** After its cloud link is switched back on, a controller needs a moment to read the boiler. */
+const RESUMING_MS = MINUTE_MS;
 
 const selectNewlySilent = (db: Db, now: number) =>
   db
@@ -22,6 +24,14 @@ const selectNewlySilent = (db: Db, now: number) =>
     .where('deviceId', 'not in', db.selectFrom('silentDevices').select('deviceId'))
     .select('deviceId');
 
+const recentSettings = ({ db, now }: Work, deviceId: string) =>
+  db
+    .selectFrom('commands')
+    .select('id')
+    .where((row) => row.and({ deviceId, slot: 'settings', state: 'accepted' }))
+    .where('resolvedAt', '>', now - RESUMING_MS)
+    .executeTakeFirst();
+
 async function announceSilence(work: Work, deviceId: string): Promise<void> {
   await lockDevice(work, deviceId);
   // A report or another server may have come first.
@@ -29,7 +39,7 @@ async function announceSilence(work: Work, deviceId: string): Promise<void> {
     .select(['snapshot', 'boilerUnreachable'])
     .where('deviceId', '=', deviceId)
     .executeTakeFirst();
-  if (!silent?.snapshot) return;
+  if (!silent?.snapshot || (await recentSettings(work, deviceId))) return;
 
   const { at, boilerOn, activeSetC } = fromJson(silent.snapshot);
   await work.db.insertInto('silentDevices').values({ deviceId }).execute();

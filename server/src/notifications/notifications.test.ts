@@ -160,12 +160,20 @@ describe('a silent boiler', () => {
     expect(await kindsFor(owner)).toEqual([]);
   });
 
-  it('is not announced while its cloud link is off', async () => {
+  it('is not announced while its cloud link is off, nor right after it is back on', async () => {
     const { server, owner, controller, path } = await startHousehold();
     await owner.patch(path, { cloudEnabled: false });
     await controller.answerNext();
     await controller.disconnect();
     await server.advance(20 * MINUTE_MS);
+    await controller.connect();
+    await owner.patch(path, { cloudEnabled: true });
+    await controller.answerNext();
+    await controller.disconnect();
+    await server.advance(MINUTE_MS / 2);
     expect(await kindsFor(owner)).toEqual([]);
+
+    await server.advance(MINUTE_MS);
+    expect(await kindsFor(owner)).toEqual(['noContact']);
   });
 });
