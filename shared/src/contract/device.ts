@@ -80,4 +80,3 @@ export type DeviceChanges = z.infer<typeof deviceChangesSchema>;
 
 /** The answer to `PATCH /devices/{id}`. `commandId` names the `settings` command, where one was sent. */
 export const changedDeviceSchema = deviceSchema.extend({ commandId: z.uuid().optional() });
-export type ChangedDevice = z.infer<typeof changedDeviceSchema>;

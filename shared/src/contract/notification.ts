@@ -9,7 +9,6 @@ export const notificationKindSchema = z.enum([
   'hint',
   'test',
 ]);
-export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
 /** Also the JSON that a Web Push message carries. A phone shows each id once. */
 export const userNotificationSchema = z.object({
@@ -35,4 +34,3 @@ export const notificationChannelsSchema = z.object({
   vapidPublicKey: z.string(),
   mail: z.boolean(),
 });
-export type NotificationChannels = z.infer<typeof notificationChannelsSchema>;

@@ -22,4 +22,3 @@ export type PairingRequest = z.infer<typeof pairingRequestSchema>;
  * Posting the same request again asks how it went, and does not count as another try.
  */
 export const waitingClaimSchema = z.object({ serial: z.string(), expiresAt: instantSchema });
-export type WaitingClaim = z.infer<typeof waitingClaimSchema>;

@@ -39,7 +39,6 @@ export const consumptionQuerySchema = z.object({
   from: z.iso.date().optional(),
   to: z.iso.date().optional(),
 });
-export type ConsumptionQuery = z.infer<typeof consumptionQuerySchema>;
 
 /** A day that was not observed at all has no entry. */
 export const consumptionDaySchema = z.object({

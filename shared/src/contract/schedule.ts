@@ -41,7 +41,6 @@ export type Schedule = z.infer<typeof scheduleSchema>;
 
 /** `revision` is the one that the edit started from. */
 export const scheduleSaveSchema = revisedWeekSchema.extend({ id: z.uuid() });
-export type ScheduleSave = z.infer<typeof scheduleSaveSchema>;
 
 /** Holds one target, in any control mode, until it ends. `kind` only chooses the word shown. */
 export const overrideSchema = z.object({

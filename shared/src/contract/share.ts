@@ -10,7 +10,6 @@ export type Share = z.infer<typeof shareSchema>;
 
 /** The body of an invitation, and the query or body that revokes one. */
 export const shareRequestSchema = z.object({ email: emailSchema });
-export type ShareRequest = z.infer<typeof shareRequestSchema>;
 
 /** The server keeps only the token's hash, so this answer is the one chance to pass it on. */
 export const invitedShareSchema = shareSchema.extend({
