@@ -21,7 +21,10 @@ function without(events: DeviceEvent[], others: DeviceEvent[]) {
 
 /** The newest page, kept live, followed by the older pages that have been asked for. */
 export function useEventHistory(deviceId: string, filter: EventFilter) {
-  const { data: newest = [], loading, failure } = eventStore.useEntry(deviceId, filter);
+  const { data, loading, failure } = eventStore.useEntry(deviceId, filter);
+  // Until a filter has an answer of its own, as when offline, the unfiltered page gives a start.
+  const newest =
+    data ?? eventStore.get(deviceId, 'all')?.filter(({ kind }) => kind === filter) ?? [];
   const [held, setHeld] = useState<Paged>();
 
   // After a whole page of new events, some between the two would be missing, so paging starts again.
@@ -47,7 +50,8 @@ export function useEventHistory(deviceId: string, filter: EventFilter) {
   return {
     events: [...newest, ...without(paged.events, newest)],
     loading: loading || paged.loading === true,
-    failure: paged.failure ?? failure,
+    // With events to show, a lost connection is told by the Offline banner.
+    failure: paged.failure ?? (failure?.unanswered && newest.length > 0 ? undefined : failure),
     retry: paged.failure ? loadOlder : () => eventStore.refresh(deviceId, filter),
     loadOlder,
   };

@@ -1,5 +1,5 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
-import { useState, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { DeviceTabBar } from '../components/DeviceTabBar';
@@ -13,6 +13,7 @@ import { PelletsScreen } from '../screens/PelletsScreen';
 import { SchedulesScreen } from '../screens/SchedulesScreen';
 import { StatusScreen } from '../screens/StatusScreen';
 import { deviceStore } from '../store/deviceStore';
+import { keepOfflineCopy } from '../store/offlineCopy';
 import type { ScreenProps, TabName, TabProps, TabRoutes } from '../types/navigation.types';
 import { TabScene } from './TabScene';
 
@@ -32,7 +33,9 @@ export function DeviceTabs({ route, navigation }: ScreenProps<'Device'>) {
   const { width } = useWindowDimensions();
   const [swiping, setSwiping] = useState(false);
   const name = deviceStore.useSelected([], (all) => all?.find(({ id }) => id === deviceId)?.name);
-  if (name === undefined) return <MissingDevice />;
+  const isListed = name !== undefined;
+  useEffect(() => (isListed ? keepOfflineCopy(deviceId) : undefined), [deviceId, isListed]);
+  if (!isListed) return <MissingDevice />;
 
   return (
     <>

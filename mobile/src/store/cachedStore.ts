@@ -172,6 +172,11 @@ export function createCachedStore<Key extends string[], Data>(definition: Defini
     put,
     update,
     refresh: (...key: Key) => refetch(slotFor(key)),
+    /** Fetches an entry that is not on screen, for the cache's sake. */
+    prefetch(...key: Key) {
+      const slot = slotFor(key);
+      if (slot.watchers === 0) void refetch(slot);
+    },
     /** Fetches again whatever is on screen for this device. The rest is fetched when it is shown. */
     invalidate(deviceId: string) {
       for (const slot of watched()) if (slot.key[0] === deviceId) void refetch(slot);

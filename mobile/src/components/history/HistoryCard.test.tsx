@@ -85,6 +85,8 @@ test('charts the tile that is tapped, or what is picked from its title', async (
 
 test('follows live reports without asking again, until five minutes have passed', async () => {
   await openHour();
+  // The periods that are not shown are fetched once, for the offline cache.
+  await pass(1000);
   const asked = server.seen(HISTORY).length;
   async function reportAfter15s() {
     await pass(MINUTE_MS / 4);
