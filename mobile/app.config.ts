@@ -41,7 +41,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     'expo-sqlite',
     'expo-web-browser',

@@ -4,15 +4,16 @@
 
 // The build writes this list. It differs for each build, which is what makes browsers update.
 importScripts('/app-files.js');
-const { version, files } = self.APP;
+const { version, files, screenRoots } = self.APP;
 
 const APP_CACHE = `app-${version}`;
 const SHOWN_CACHE = 'shown-notifications';
 const REMEMBERED_IDS = 1000;
 /** On a network that hangs, the kept app is better than a blank page. */
 const PAGE_WAIT_MS = 3000;
-/** The app's screens. The sign-in page and the API share this origin, and are never answered here. */
-const SCREENS = /^\/($|boiler\/|settings$|add-controller$|invitation$|signed-in$)/;
+
+/** The sign-in page and the API share this origin, and are never answered here. */
+const isScreen = (url) => screenRoots.includes(new URL(url).pathname.split('/')[1]);
 
 async function keepFiles() {
   const cache = await caches.open(APP_CACHE);
@@ -46,7 +47,7 @@ self.addEventListener('fetch', (event) => {
   if (request.method !== 'GET' || origin !== self.location.origin) return;
 
   if (request.mode === 'navigate') {
-    if (SCREENS.test(pathname)) event.respondWith(page(request));
+    if (isScreen(request.url)) event.respondWith(page(request));
   } else if (files.includes(pathname)) {
     event.respondWith(kept(pathname).then((file) => file ?? fetch(request)));
   }
@@ -88,7 +89,7 @@ self.addEventListener('push', (event) => {
 
 async function openBoiler(deviceId) {
   const pages = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
-  const app = pages.find(({ url }) => SCREENS.test(new URL(url).pathname));
+  const app = pages.find(({ url }) => isScreen(url));
   if (!app) return self.clients.openWindow(deviceId ? `/boiler/${deviceId}/status` : '/');
   if (deviceId) app.postMessage({ tappedDeviceId: deviceId });
   return app.focus();

@@ -53,6 +53,13 @@ test('a controller that is online needs no Wi-Fi step, however its code was type
   expect(boilerIsOpen()).toBe(true);
 });
 
+test('a link fills both fields in, and pairs nothing until the button is pressed', async () => {
+  await renderApp('add-controller?serial=AB12345678&code=012345');
+  expect(server.seen(PAIR)).toEqual([]);
+  await press('Pair');
+  expect(server.seen(PAIR)).toMatchObject([{ body: { serial: 'AB12345678', code: '012345' } }]);
+});
+
 test('mistakes are named at their fields, and nothing is sent', async () => {
   await identify('AB12345', '48291');
   expect(screen.getByText('A serial has 8 to 16 letters and digits')).toBeOnTheScreen();

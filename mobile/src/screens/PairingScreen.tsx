@@ -14,7 +14,7 @@ type Progress =
   | { step: 1; request?: PairingRequest; refusal?: Failure }
   | { step: 2 | 3; request: PairingRequest };
 
-export function PairingScreen({ navigation }: ScreenProps<'Pairing'>) {
+export function PairingScreen({ route, navigation }: ScreenProps<'Pairing'>) {
   const { t } = useTranslation();
   const [progress, setProgress] = useState<Progress>({ step: 1 });
   const header = (
@@ -33,7 +33,7 @@ export function PairingScreen({ navigation }: ScreenProps<'Pairing'>) {
     return (
       <IdentifyStep
         header={header}
-        typed={progress.request}
+        typed={progress.request ?? { serial: '', code: '', ...route.params }}
         refusal={progress.refusal}
         // A controller that the server knows already has a network.
         onClaimed={(request, device) => setProgress({ step: device ? 3 : 2, request })}

@@ -3,7 +3,7 @@ import type { Day } from '@boiler/shared/schedule/wallTime';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-// Params hold only ids. A screen reads everything else from the stores, so it is never out of date.
+// Params name a subject by its id. A screen reads the rest from the stores, so it is never out of date.
 
 export type TabName = 'Status' | 'Control' | 'Alarms' | 'Schedules' | 'Pellets';
 export type TabRoutes = Record<TabName, undefined>;
@@ -14,7 +14,8 @@ export interface TabProps {
 
 export type RootRoutes = {
   DeviceList: undefined;
-  Pairing: undefined;
+  /** Both come from a link, to spare the typing. */
+  Pairing: { serial?: string; code?: string } | undefined;
   WifiSetup: { deviceId: string };
   Device: NavigatorScreenParams<TabRoutes> & { deviceId: string };
   DayEditor: { deviceId: string; circuit: Circuit; day: Day };

@@ -14,8 +14,8 @@ import { StepIntro } from './StepIntro';
 
 interface Props {
   header: ReactNode;
-  /** What was typed, and why it was refused, where a later step sent the person back. */
-  typed?: PairingRequest;
+  typed: PairingRequest;
+  /** Why a later step sent the person back. */
   refusal?: Failure;
   onClaimed: (request: PairingRequest, device: Device | null) => void;
 }
@@ -25,7 +25,7 @@ export function IdentifyStep({ header, typed, refusal, onClaimed }: Props) {
   const [failure, setFailure] = useState(refusal);
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(pairingRequestSchema),
-    defaultValues: typed ?? { serial: '', code: '' },
+    defaultValues: typed,
   });
 
   const submit = handleSubmit(async (request) => {
