@@ -55,7 +55,13 @@ export function DeviceListScreen({ navigation }: ScreenProps<'DeviceList'>) {
       {devices ? <OfflineBanner /> : <InlineError failure={failure} onRetry={refreshAll} />}
       {loading && <Spinner />}
       {devices?.length === 0 && (
-        <EmptyState icon="flame" title={t('devices.empty')} hint={t('devices.emptyHint')} />
+        <EmptyState icon="flame" title={t('devices.empty')} hint={t('devices.emptyHint')}>
+          <Button
+            kind="quiet"
+            label={t('sharing.join.title')}
+            onPress={() => navigation.navigate('Invitation')}
+          />
+        </EmptyState>
       )}
       {devices?.map(({ id }) => (
         <DeviceCard

@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
 import { FormField } from '../components/ui/FormField';
 import { Note } from '../components/ui/Note';
 import { Page } from '../components/ui/Page';
@@ -19,9 +21,10 @@ const formSchema = z.object({
 });
 
 export function InvitationScreen({ navigation }: ScreenProps<'Invitation'>) {
-  const { control, handleSubmit } = useForm({
+  const [opened] = useState(waitingInvitation);
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { invitation: waitingInvitation() },
+    defaultValues: { invitation: opened },
   });
   const { submit, busy, error } = useSubmit(async ({ invitation }: z.infer<typeof formSchema>) => {
     const { id: deviceId } = await acceptInvitation(invitation);
@@ -33,14 +36,22 @@ export function InvitationScreen({ navigation }: ScreenProps<'Invitation'>) {
 
   return (
     <Page header={<ScreenHeader title={t('sharing.join.title')} />}>
-      <FormField
-        control={control}
-        name="invitation"
-        label={t('sharing.link')}
-        hint={t('sharing.join.hint')}
-        inputMode="url"
-        onSubmitEditing={accept}
-      />
+      {opened && !formState.isSubmitted ? (
+        <EmptyState
+          icon="users"
+          title={t('sharing.join.invited')}
+          hint={t('sharing.join.invitedHint')}
+        />
+      ) : (
+        <FormField
+          control={control}
+          name="invitation"
+          label={t('sharing.link')}
+          hint={t('sharing.join.hint')}
+          inputMode="url"
+          onSubmitEditing={accept}
+        />
+      )}
       {error !== undefined && <Note tone="error" text={error} />}
       <Button label={t('sharing.join.accept')} busy={busy} onPress={accept} />
     </Page>

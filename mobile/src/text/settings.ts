@@ -28,7 +28,7 @@ export const settings = {
     inUnit: '{{label}} ({{unit}})',
     notCalibrated: 'Not calibrated',
     ignoreSensor: 'Ignore the level sensor',
-    ignoreSensorHint: 'Estimate from refills and use instead',
+    ignoreSensorHint: 'Work the level out from refills instead',
   },
   remove: {
     action: 'Remove device',

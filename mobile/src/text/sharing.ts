@@ -21,6 +21,8 @@ export const sharing = {
   leaveConfirm: 'Leave',
   join: {
     title: 'Join a shared boiler',
+    invited: 'You are invited',
+    invitedHint: 'Accept to see this boiler, get its notifications and change its setpoints.',
     hint: 'Paste the link that the boiler’s owner sent you.',
     missing: 'Paste the invitation link',
     accept: 'Accept invitation',

@@ -1,11 +1,7 @@
-import { emailSchema } from '@boiler/shared/contract/common';
-import type { InvitedShare } from '@boiler/shared/contract/share';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { invite, revokeShare, shareStore } from '../../store/shareStore';
+import { revokeShare, shareStore } from '../../store/shareStore';
 import { colors } from '../../theme';
 import { ConfirmSheet } from '../ConfirmSheet';
-import { EditSheet } from '../EditSheet';
 import { InlineError } from '../InlineError';
 import { RowGroup } from '../ui/RowGroup';
 import { EditableRow } from './EditableRow';
@@ -15,7 +11,6 @@ import type { SettingsProps } from './settings.types';
 export function SharingGroup({ device, editable }: SettingsProps) {
   const { t } = useTranslation();
   const { data: shares, failure } = shareStore.useEntry(device.id);
-  const [invited, setInvited] = useState<InvitedShare>();
 
   return (
     <>
@@ -48,21 +43,10 @@ export function SharingGroup({ device, editable }: SettingsProps) {
           labelColor={colors.blue}
           editable
           disabled={!editable}
-          sheet={(close) => (
-            <EditSheet
-              title={t('sharing.invite')}
-              label={t('sharing.email')}
-              inputMode="email"
-              schema={emailSchema}
-              submitLabel={t('sharing.send')}
-              onSave={async (email) => setInvited(await invite(device.id, email))}
-              onClose={close}
-            />
-          )}
+          sheet={(close) => <InvitationSheet deviceId={device.id} onClose={close} />}
         />
       </RowGroup>
       {!shares && <InlineError failure={failure} onRetry={() => shareStore.refresh(device.id)} />}
-      {invited && <InvitationSheet share={invited} onClose={() => setInvited(undefined)} />}
     </>
   );
 }
