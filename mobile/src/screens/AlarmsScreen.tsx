@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlarmsToClear } from '../components/alarms/AlarmsToClear';
 import { EventRow } from '../components/alarms/EventRow';
 import { InlineError } from '../components/InlineError';
+import { NotificationInvite } from '../components/NotificationInvite';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Segmented } from '../components/ui/Segmented';
@@ -64,6 +65,7 @@ function AlarmsAndHistory({ device }: { device: Device }) {
         <View style={[styles.column, styles.cards]}>
           <OfflineBanner deviceId={device.id} />
           <AlarmsToClear device={device} />
+          <NotificationInvite />
           <Segmented
             chips
             label={t('alarms.filter')}

@@ -5,6 +5,7 @@ import { RefreshControl, StyleSheet, View, type ScrollView } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated';
 import { HistoryCard } from '../components/history/HistoryCard';
 import { InlineError } from '../components/InlineError';
+import { NotificationInvite } from '../components/NotificationInvite';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { PelletLine } from '../components/pellets/PelletLine';
 import { TargetCard } from '../components/schedule/TargetCard';
@@ -67,6 +68,7 @@ function Readings({ scrollTo, ...part }: PartProps & { scrollTo: (y: number) => 
         <MainTemperatures onChart={onChart} {...part} />
         <HeatPath onChart={onChart} {...part} />
         {showsRest && <PelletLine deviceId={part.deviceId} />}
+        {showsRest && <NotificationInvite />}
       </View>
       <View ref={chart} collapsable={false} style={column}>
         {showsRest && (

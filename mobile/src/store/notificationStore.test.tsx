@@ -139,6 +139,12 @@ test.each(['granted', 'denied'] as const)('the list asks once, and keeps "%s"', 
   });
 });
 
+test.each(['status', 'alarms'])('a new owner is also asked on the %s tab', async (tab) => {
+  system.permission = 'undecided';
+  await renderApp(boilerPath(tab));
+  expect(screen.getByRole('button', { name: 'Allow notifications' })).toBeOnTheScreen();
+});
+
 test('a permission given in the system’s settings is noticed on return', async () => {
   system.permission = 'denied';
   await renderApp();
