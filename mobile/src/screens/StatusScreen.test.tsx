@@ -1,8 +1,14 @@
 import { MINUTE_MS, toInstant } from '@boiler/shared/clock';
 import { modeSchema, type Mode, type StatusSnapshot } from '@boiler/shared/contract/status';
 import { minutesAgo, pointsOver } from '@boiler/shared/testing/sampleHistory';
-import { sampleAlarm, SAMPLE_DEVICE_ID, sampleSnapshot } from '@boiler/shared/testing/samples';
+import {
+  sampleAlarm,
+  SAMPLE_DEVICE_ID,
+  sampleDevice,
+  sampleSnapshot,
+} from '@boiler/shared/testing/samples';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { t } from 'i18next';
 import { RefreshControl } from 'react-native';
 import { fakePhone } from '../testing/fakePhone';
 import { noAnswer, refusal, server } from '../testing/fakeServer';
@@ -30,6 +36,16 @@ function expectSpoken(...labels: (string | RegExp)[]) {
 function expectShown(...texts: (string | RegExp)[]) {
   for (const text of texts) expect(screen.getByText(text)).toBeOnTheScreen();
 }
+
+test('a boiler that sets its own target is not said to have a setpoint of the owner’s', async () => {
+  const { capabilities } = sampleDevice();
+  await openStatus({
+    device: { capabilities: { ...capabilities, unsupported: { boilerSet: 'rangeOutsideLimits' } } },
+    snapshot: { activeSetC: null, activeSource: null },
+  });
+  expect(screen.getByText(t('schedules.target.idle'))).toBeOnTheScreen();
+  expect(screen.queryByText(/Your setpoint/)).toBeNull();
+});
 
 describe('a burning boiler', () => {
   test('says that all is well, and speaks each value with its name and unit', async () => {

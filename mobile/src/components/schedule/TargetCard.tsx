@@ -23,17 +23,19 @@ export function TargetCard({ deviceId }: { deviceId: string }) {
   const tabs = useTabs();
   const facts = useTargetFacts(deviceId);
   const { live } = useFreshness(deviceId);
-  const range = useDevice(deviceId)?.capabilities.ranges.ch;
+  const capabilities = useDevice(deviceId)?.capabilities;
   const days = useSchedule(deviceId, 'ch').data?.days;
   if (!facts) return null;
 
   const { boilerSetC: baseC, controlMode, overrides, activeSource } = facts.status;
   const { timeZone } = facts;
+  const range = capabilities?.ranges.ch;
   const plan: Plan | null =
     days && range && baseC !== null
       ? { circuit: 'ch', days, baseC, range, controlMode, override: overrides.ch, timeZone }
       : null;
-  const sequel = live ? targetSequel(facts, plan) : null;
+  // A boiler that takes no setpoint reports its own target in that place.
+  const sequel = live && !capabilities?.unsupported.boilerSet ? targetSequel(facts, plan) : null;
   const isScheduled = activeSource === 'schedule' || activeSource === 'gap';
   const tab = isScheduled || activeSource === 'override' ? 'Schedules' : 'Control';
   const today = live && isScheduled && plan;
