@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { OAUTH } from '@boiler/shared/contract/user';
 import type { Page } from '@playwright/test';
 import { cacheOnDisk, openTab, OWNER_EMAIL, signIn, untilInstalled } from './support/app.ts';
 import { expectAccessible } from './support/axe.ts';
 import { expect, test } from './support/fixtures.ts';
 import { expectTidyText } from './support/layout.ts';
+import { dayRow } from './support/schedules.ts';
 import { press } from './support/screens.ts';
 
 const chosenTab = (page: Page) => page.getByRole('tab', { selected: true });
@@ -36,6 +38,53 @@ test('tabs swipe, each screen survives a reload, and Back leads to the list', as
   await expect(page.getByRole('switch', { name: 'Boiler' })).toBeVisible();
   await press(page, 'Back');
   await expect(page.getByRole('heading', { name: 'Controllers' })).toBeVisible();
+});
+
+test('after a reload, Back retraces the way to a screen', async ({ page, boiler }) => {
+  await page.goto(`/boiler/${boiler.id}/schedules/dhw/2`);
+  await expect(page.getByRole('heading', { name: 'Wednesday' })).toBeVisible();
+  await press(page, 'Back');
+  await expect(chosenTab(page)).toHaveText('Schedules');
+
+  await page.goto(`/boiler/${boiler.id}/cloud`);
+  await expect(page.getByRole('switch', { name: 'Cloud link' })).toBeVisible();
+  await press(page, 'Back');
+  await expect(page).toHaveURL(`/boiler/${boiler.id}/settings`);
+  await press(page, 'Back');
+  await expect(chosenTab(page)).toHaveText('Status');
+});
+
+test('every tab can be read offline after a look at Status alone', async ({
+  page,
+  context,
+  api,
+  boiler,
+}) => {
+  await api('POST', `/devices/${boiler.id}/refills`, { id: randomUUID(), kg: 150 });
+  await page.reload();
+  await untilInstalled(page);
+  for (const entry of [
+    '150 kg',
+    `schedule/${boiler.id}/dhw`,
+    `history/${boiler.id}/month`,
+    `events/${boiler.id}/all`,
+    `refills/${boiler.id}`,
+    `consumption/${boiler.id}`,
+  ]) {
+    await expect.poll(() => cacheOnDisk(page)).toContain(entry);
+  }
+  await context.setOffline(true);
+  await page.reload();
+
+  await openTab(page, 'Alarms');
+  await page.getByRole('radio', { name: 'Refills' }).click();
+  await expect(page.getByRole('article')).toHaveText([/150 kg/]);
+  await openTab(page, 'Schedules');
+  await page.getByRole('radio', { name: 'Hot water' }).click();
+  await expect(dayRow(page, 'Monday')).toBeVisible();
+  await openTab(page, 'Pellets');
+  await expect(page.getByRole('meter')).toHaveAttribute('aria-valuenow', '75');
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
 test('signing in returns to the address that was opened, and refuses a stray answer', async ({
@@ -110,6 +159,29 @@ test('the header and Control fit a small phone, at twice the text size too', asy
   await expect(page.getByRole('button', { name: 'Device settings' })).toBeInViewport({ ratio: 1 });
 });
 
+test('the plain screens fit a small phone at twice the text size', async ({
+  page,
+  context,
+  standIn,
+  boiler,
+}) => {
+  await standIn.script({ snapshot: { pelletLevelPct: 61 } });
+  await page.setViewportSize({ width: 360, height: 1600 });
+  const browser = await context.newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+
+  for (const [path, landmark] of [
+    [`/boiler/${boiler.id}/pellets`, 'Boiler’s reading'],
+    [`/boiler/${boiler.id}/settings`, 'Invite by e-mail'],
+    ['/settings', 'Celsius'],
+    ['/add-controller', 'Which controller?'],
+  ] as const) {
+    await page.goto(path);
+    await expect(page.getByText(landmark)).toBeVisible();
+    await expectTidyText(page.locator('body'));
+  }
+});
+
 test('the service worker keeps no data, and prefers the server’s page to its own', async ({
   page,
   context,
@@ -129,9 +201,9 @@ test('the service worker keeps no data, and prefers the server’s page to its o
     await cache.put('/index.html', new Response('An older version', { headers }));
     return (await cache.keys()).map(({ url }) => new URL(url).pathname);
   });
-  expect(kept.filter((path) => !/\.(js|html|png|svg|ttf|wasm|webmanifest)$/.test(path))).toEqual(
-    [],
-  );
+  expect(
+    kept.filter((path) => !/\.(js|html|ico|png|svg|ttf|wasm|webmanifest)$/.test(path)),
+  ).toEqual([]);
   await page.reload();
   await expect(page.getByRole('heading', { name: boiler.name })).toBeVisible();
 

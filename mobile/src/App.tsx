@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './components/ui/ToastHost';
@@ -20,8 +20,15 @@ export function App() {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <StatusBar style="light" />
-        {fontsReady && phase === 'signedOut' && <SignInScreen />}
-        {fontsReady && phase === 'signedIn' && <RootStack />}
+        {/* iOS insets each page's scroll view. This measures from its parent, so it stands at the root. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          enabled={Platform.OS === 'android'}
+          style={styles.root}
+        >
+          {fontsReady && phase === 'signedOut' && <SignInScreen />}
+          {fontsReady && phase === 'signedIn' && <RootStack />}
+        </KeyboardAvoidingView>
         <ToastHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -76,5 +76,3 @@ export function useTypedEntry(unit: TempUnit, apply: (changes: Partial<Interval>
     },
   };
 }
-
-export type TypedEntry = ReturnType<typeof useTypedEntry>;

@@ -3,8 +3,7 @@ import { pelletStore } from '../../store/pelletStore';
 import { Note } from '../ui/Note';
 import { supplyText } from './pelletWords';
 
-/** The pellet supply in a few words, for a card of the device list. */
-export function usePelletSummary(deviceId: string) {
+function usePelletSummary(deviceId: string) {
   const { t } = useTranslation();
   return pelletStore.useSelected([deviceId], (pellets) => {
     if (!pellets || pellets.levelPct === null) return undefined;
@@ -17,6 +16,7 @@ export function usePelletSummary(deviceId: string) {
   });
 }
 
+/** The pellet supply in a few words, for a card of the device list. */
 export function PelletSummary({ deviceId }: { deviceId: string }) {
   const summary = usePelletSummary(deviceId);
   if (!summary) return null;

@@ -23,7 +23,7 @@ export function Note({ text, tone = 'plain', icon = TONES[tone].icon }: Props) {
   useAnnouncement(tone === 'error' ? text : undefined);
   const announced = tone === 'error' && ({ role: 'alert', 'aria-live': 'assertive' } as const);
   return (
-    <Row accessible {...announced}>
+    <Row accessible style={styles.note} {...announced}>
       {icon && <Icon name={icon} size={14} color={color} />}
       <Text variant="hint" color={color} style={styles.text}>
         {text}
@@ -33,5 +33,6 @@ export function Note({ text, tone = 'plain', icon = TONES[tone].icon }: Props) {
 }
 
 const styles = StyleSheet.create({
+  note: { maxWidth: '100%' },
   text: { flexShrink: 1 },
 });

@@ -1,12 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space } from '../../theme';
 
@@ -25,12 +18,7 @@ export function Page({ header, footer, fullWidth, contentContainerStyle, ...scro
   const column = [styles.column, !fullWidth && styles.narrow];
 
   return (
-    // iOS moves the scroll view's own inset for the keyboard; edge-to-edge Android needs the padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={Platform.OS === 'android'}
-      style={styles.page}
-    >
+    <View style={styles.page}>
       {header}
       <ScrollView
         automaticallyAdjustKeyboardInsets
@@ -50,7 +38,7 @@ export function Page({ header, footer, fullWidth, contentContainerStyle, ...scro
           <View style={[column, clearOfHomeBar]}>{footer}</View>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

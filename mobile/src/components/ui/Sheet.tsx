@@ -67,7 +67,8 @@ export function Sheet({ title, subtitle, onClose, dirty, children, footer }: Pro
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  outside: { flexGrow: 1 },
+  // A browser puts the focus here as the sheet opens, and would draw a ring round the page.
+  outside: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
   sheet: {
     flexShrink: 1,
     width: '100%',
