@@ -3,6 +3,7 @@ import { request } from 'node:http';
 import { eventually } from '@boiler/controller/testing/fakeCloud';
 import { temporaryFolder } from '@boiler/controller/testing/rig';
 import { TestClient } from '@boiler/server/testing/testClient';
+import { TEST_CODE, TestController } from '@boiler/server/testing/testController';
 import { DAY_MS, SECOND_MS, toInstant } from '@boiler/shared/clock';
 import { ManualClock } from '@boiler/shared/testing/manualClock';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -50,6 +51,14 @@ test('answers pairing without a reading when its boiler is silent', async () => 
   const { owner, play } = await setUp();
   await play({ boilerAnswers: false });
   expect((await owner.post('/devices/pair', STAND_IN)).body).toMatchObject({ online: false });
+});
+
+test('waits for no reading from a gateway that pairs with its server', async () => {
+  const { url, clock, owner } = await setUp();
+  const gateway = new TestController({ url, clock });
+  await gateway.connect();
+  const { body } = await owner.post('/devices/pair', { serial: gateway.serial, code: TEST_CODE });
+  expect(body).toMatchObject({ online: false });
 });
 
 describe('a script', () => {
