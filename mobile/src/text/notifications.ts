@@ -3,6 +3,6 @@ export const notifications = {
   toast: '{{title}}. {{body}}',
   open: 'Open',
   invite: 'Hear of alarms at once',
-  inviteHint: 'Allow notifications for alarms, low pellets and a boiler that falls silent.',
+  inviteHint: 'Allow notifications for alarms, a low hopper and a boiler that falls silent.',
   allow: 'Allow notifications',
 } as const;
