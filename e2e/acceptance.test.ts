@@ -121,7 +121,7 @@ test('check 8: falling below the low-pellet level notifies once, until the next 
     (await api<{ kind: string }[]>('GET', '/notifications')).filter(
       ({ kind }) => kind === 'lowPellets',
     );
-  const shown = toast(page, 'status', 'pellets');
+  const shown = toast(page, 'status', 'Pellets are low');
 
   await refill(42);
   await burnUntil(0, 21);
