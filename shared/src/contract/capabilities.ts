@@ -21,6 +21,8 @@ export const UNSUPPORTED_REASONS = {
   hotWaterOff: 'Hot water is switched off at the boiler.',
   unconfirmed: 'No safe way to set it on this boiler is known. Use its own panel.',
   rangeOutsideLimits: 'The boiler’s own range lies outside the app’s limits. Use its own panel.',
+  setpointNotRestorable:
+    'The boiler’s present setpoint could not be put back afterwards. Change it under Control first.',
   clearAtBoiler: 'Clear this at the boiler.',
   hostNetwork: 'A gateway uses the network of the computer that it runs on.',
 } as const;

@@ -116,6 +116,18 @@ describe('writing to an ÖkoFEN', () => {
     expect(boiler.writes).toHaveLength(1);
   });
 
+  it.each([525, 380])(
+    'offers no schedule until a setting of %i tenths is replaced',
+    async (tenths) => {
+      const { driver, boiler } = await oekofenRig();
+      boiler.sections.ww1!.temp_max_set = tenths;
+      const reasonIn = (state) => state.description.capabilities.unsupported.dhwSchedule;
+
+      expect(reasonIn(await driver.read())).toBe('setpointNotRestorable');
+      expect(reasonIn(await driver.write(hotWater(55), ANY_TIME))).toBeUndefined();
+    },
+  );
+
   it('sends nothing while the tank’s minimum is not known', async () => {
     const { driver, boiler } = await oekofenRig();
     delete boiler.sections.ww1!.temp_min_set;

@@ -1,3 +1,5 @@
+import type { Capabilities } from '@boiler/shared/contract/capabilities';
+import { isWithin } from '@boiler/shared/rules/ranges';
 import { BoilerError } from '../boilerError.ts';
 import type { BoilerState } from '../driver.types.ts';
 import { gatewayCapabilities, type Settable } from '../network/gatewayCapabilities.ts';
@@ -52,6 +54,21 @@ function tankRange(tank: Fields): Settable {
   };
 }
 
+function capabilitiesOf(sections: Fields, tankSetC: number | null): Capabilities {
+  const capabilities = gatewayCapabilities({
+    power: 'unconfirmed',
+    summer: 'unconfirmed',
+    ch: 'notOffered',
+    dhw: firstSectionName(sections, 'ww') ? tankRange(firstSection(sections, 'ww')) : 'notFitted',
+  });
+  // A schedule overwrites the setting, so none may start on one that could not be written back.
+  const range = capabilities.ranges.dhw;
+  if (range && tankSetC !== null && !(Number.isInteger(tankSetC) && isWithin(tankSetC, range))) {
+    capabilities.unsupported.dhwSchedule = 'setpointNotRestorable';
+  }
+  return capabilities;
+}
+
 export function oekofenState(sections: Fields): BoilerState {
   if (!firstSectionName(sections, 'pe')) {
     throw new BoilerError(
@@ -61,6 +78,7 @@ export function oekofenState(sections: Fields): BoilerState {
   }
   const boiler = firstSection(sections, 'pe');
   const tank = firstSection(sections, 'ww');
+  const tankSetC = celsiusOf(tank.temp_max_set, 'target');
   const systemMode = systemModeOf(sections);
 
   return {
@@ -68,18 +86,13 @@ export function oekofenState(sections: Fields): BoilerState {
       model: `ÖkoFEN Pellematic ${MODELS[rawNumberOf(boiler.L_type) ?? -1] ?? ''}`.trim(),
       // The interface shows neither a firmware version nor a serial number.
       firmware: '',
-      capabilities: gatewayCapabilities({
-        power: 'unconfirmed',
-        summer: 'unconfirmed',
-        ch: 'notOffered',
-        dhw: firstSectionName(sections, 'ww') ? tankRange(tank) : 'notFitted',
-      }),
+      capabilities: capabilitiesOf(sections, tankSetC),
     },
     fingerprint: null,
     reading: readingOf(sections),
     circuits: {
       ch: { settingC: null, targetC: targetOf(boiler.L_temp_set) },
-      dhw: { settingC: celsiusOf(tank.temp_max_set, 'target'), targetC: targetOf(tank.L_temp_set) },
+      dhw: { settingC: tankSetC, targetC: targetOf(tank.L_temp_set) },
     },
     summer: systemMode === null ? null : systemMode === SYSTEM_MODE.hotWaterOnly,
     burnRateKgH: null,
