@@ -1,6 +1,7 @@
 import { DAY_MS } from '@boiler/shared/clock';
 import { MAX_DEVICES_AN_ACCOUNT, PAIRING_WINDOW_MS } from '@boiler/shared/contract/limits';
 import type { PairingRequest } from '@boiler/shared/contract/pairing';
+import { lockUser } from '../accounts/users.queries.ts';
 import type { Work } from '../db/transact.ts';
 import { findDeviceBySerial } from '../devices/devices.queries.ts';
 import { ApiError } from '../http/apiError.ts';
@@ -42,6 +43,7 @@ export async function settleWaitingClaims(work: Work, serial: string): Promise<v
 }
 
 async function leaveWaiting(work: Work, claim: ClaimRow): Promise<void> {
+  await lockUser(work, claim.userId);
   const waiting = await selectClaims(work)
     .where('userId', '=', claim.userId)
     .where('state', '=', 'waiting')

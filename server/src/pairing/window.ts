@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DEFAULT_PELLET_SETTINGS, DEFAULT_REPORT_INTERVAL_S } from '@boiler/shared/contract/device';
 import { MAX_DEVICES_AN_ACCOUNT, MAX_PAIRING_TRIES } from '@boiler/shared/contract/limits';
 import type { PairingWindow } from '@boiler/shared/contract/link';
+import { lockUser } from '../accounts/users.queries.ts';
 import { fromJson, toFlag } from '../db/columns.ts';
 import type { Work } from '../db/transact.ts';
 import { boilerColumnsOf, findDeviceBySerial } from '../devices/devices.queries.ts';
@@ -46,6 +47,8 @@ export async function tryCode(work: Work, claim: ClaimRow): Promise<TryOutcome> 
   const controller = await lockController(work, serial);
   if (await findDeviceBySerial(work.db, serial)) return 'alreadyPaired';
   if (!controller?.code || controller.windowClosesAt <= work.now) return 'pairingClosed';
+  // Or two pairings at once would both find room for one more.
+  await lockUser(work, claim.userId);
   if ((await countOwnedDevices(work.db, claim.userId)) >= MAX_DEVICES_AN_ACCOUNT)
     return 'limitReached';
 

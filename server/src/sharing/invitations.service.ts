@@ -1,7 +1,7 @@
 import { DAY_MS } from '@boiler/shared/clock';
 import { MAX_DEVICES_AN_ACCOUNT, MAX_SHARES_A_DEVICE } from '@boiler/shared/contract/limits';
 import { randomToken, tokenHash } from '../accounts/tokens.ts';
-import { userById } from '../accounts/users.queries.ts';
+import { lockUser, userById } from '../accounts/users.queries.ts';
 import type { Work } from '../db/transact.ts';
 import { lockDevice } from '../devices/devices.queries.ts';
 import { addMember } from '../devices/devices.service.ts';
@@ -89,8 +89,9 @@ export async function acceptInvitation(work: Work, userId: string, token: string
   return deviceId;
 }
 
-async function checkRoomFor({ db }: Work, userId: string): Promise<void> {
-  const held = await db
+async function checkRoomFor(work: Work, userId: string): Promise<void> {
+  await lockUser(work, userId);
+  const held = await work.db
     .selectFrom('deviceMembers')
     .select('role')
     .where('userId', '=', userId)
