@@ -4,6 +4,8 @@ import {
   LINK_PROTOCOL,
   reportKeySchema,
   type CloudFrame,
+  type Report,
+  type ReportKey,
 } from '@boiler/shared/contract/link';
 import { frameSchema } from '@boiler/shared/contract/common';
 import { MAX_MESSAGE_BYTES } from '@boiler/shared/contract/limits';
@@ -28,7 +30,8 @@ export class ControllerLink implements Channel {
   /** On the monotonic clock. */
   heardAt: number;
   private session: ControllerSession | undefined;
-  private turn: Promise<unknown> = Promise.resolve();
+  /** The last of the tasks that are under way or waiting, if there is any. */
+  private turn: Promise<unknown> | undefined;
   /** Reports are not awaited one by one, so that a link's backlog shares commits. */
   private lastReport: Promise<unknown> | undefined;
   private unfinishedBytes = 0;
@@ -52,7 +55,13 @@ export class ControllerLink implements Channel {
   }
 
   inTurn(task: () => Promise<unknown> | void): void {
-    this.turn = this.turn.then(() => (this.isOpen() ? task() : undefined)).catch(this.fail);
+    const turn: Promise<void> = Promise.resolve(this.turn)
+      .then(() => (this.isOpen() ? task() : undefined))
+      .catch(this.fail)
+      .then(() => {
+        if (this.turn === turn) this.turn = undefined;
+      });
+    this.turn = turn;
   }
 
   /** After the socket has closed: finishes what was begun, and notes that the controller has gone. */
@@ -69,24 +78,39 @@ export class ControllerLink implements Channel {
     this.unfinishedBytes += length;
     if (this.unfinishedBytes > MAX_UNFINISHED_BYTES || ingest.crowded) this.socket.pause();
 
-    this.inTurn(() =>
-      this.handle(readFrame(data), () => {
-        this.unfinishedBytes -= length;
-        if (this.unfinishedBytes === 0 && this.socket.isPaused) this.socket.resume();
-      }),
-    );
+    // A report with nothing ahead of it skips the queue, whose promises cost more than its checks.
+    const { session } = this;
+    if (session && !this.turn && this.isOpen()) {
+      const frame = validFrameSchema.safeParse(readFrame(data)).data;
+      if (frame?.type === 'report:store') return this.store(session, frame.payload, length);
+    }
+    this.inTurn(() => this.handle(readFrame(data), length));
   }
 
-  private handle(json: unknown, finished: () => void): Promise<void> | void {
+  private finish(bytes: number): void {
+    this.unfinishedBytes -= bytes;
+    if (this.unfinishedBytes === 0 && this.socket.isPaused) this.socket.resume();
+  }
+
+  private store(session: ControllerSession, report: Report, bytes: number): void {
+    this.lastReport = session.store(report).then((isStored) => {
+      if (isStored) this.acknowledge(report);
+      this.finish(bytes);
+    }, this.fail);
+  }
+
+  private acknowledge({ bootId, seq }: ReportKey): void {
+    this.send({ type: 'report:stored', payload: { bootId, seq } });
+  }
+
+  private handle(json: unknown, bytes: number): Promise<void> | void {
     const { session } = this;
+    const finished = () => this.finish(bytes);
     const { data: frame, error } = validFrameSchema.safeParse(json);
     if (!session) return this.begin(json).then(finished);
     if (!frame) return this.refuse(json, error, finished);
 
-    if (frame.type === 'report:store') {
-      this.lastReport = session.store(frame.payload).then(finished, this.fail);
-      return;
-    }
+    if (frame.type === 'report:store') return this.store(session, frame.payload, bytes);
     // An answer follows the report that shows its effect, and must not be seen before it.
     const earlier = frame.type === 'command:answered' ? this.lastReport : undefined;
     return Promise.resolve(earlier)
@@ -120,7 +144,7 @@ export class ControllerLink implements Channel {
     );
 
     const key = anyReportSchema.safeParse(json).data?.payload;
-    if (key) this.send({ type: 'report:stored', payload: key });
+    if (key) this.acknowledge(key);
     else this.close(LINK_CLOSE.badFrame, 'The frame is not valid');
     finished();
   }

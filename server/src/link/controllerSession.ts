@@ -69,14 +69,11 @@ export class ControllerSession {
     return this.services.inSharedTransaction((work) => takeLeave(work, this.serial, this.linkId));
   }
 
-  /** Resolves once the report is committed and acknowledged. An unpaired one's is only acknowledged. */
-  async store(report: Report): Promise<void> {
-    const { bootId, seq } = report;
+  /** True once the report may be acknowledged: after its commit, or at once while unpaired. */
+  store(report: Report): Promise<boolean> {
     // A clock that runs ahead must not keep a dead controller looking online.
     report.at = Math.min(report.at, this.services.context.clock.now());
-    if (!this.source || (await this.services.ingest.store(this.source, report))) {
-      this.channel.send({ type: 'report:stored', payload: { bootId, seq } });
-    }
+    return this.source ? this.services.ingest.store(this.source, report) : Promise.resolve(true);
   }
 
   async handle({

@@ -8,10 +8,11 @@ import type { DeviceReports } from '../hooks.ts';
 import { foldReports } from './foldReports.ts';
 import { holdDevices, loadStatuses, saveStatuses, type DeviceStatus } from './status.queries.ts';
 
-/** Large enough to spread a commit's cost, and small enough that requests get their turn. */
-const MAX_REPORTS_A_BATCH = 1000;
-/** With this many waiting, links stop reading until their reports are stored. */
-const CROWDED_QUEUE = 5000;
+/**
+ * A server that falls behind catches up by larger batches, in which a device's reports share one
+ * row and one write to its socket. With more waiting, links stop reading until theirs are stored.
+ */
+const MAX_REPORTS_A_BATCH = 5000;
 
 /** One link, speaking for one device. */
 export interface ReportSource {
@@ -35,7 +36,7 @@ export class Ingest {
   constructor(private readonly context: Context) {}
 
   get crowded(): boolean {
-    return this.batches.length > CROWDED_QUEUE;
+    return this.batches.length > MAX_REPORTS_A_BATCH;
   }
 
   /** Resolves after the commit. False if the source no longer speaks for its device. */
