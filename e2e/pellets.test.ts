@@ -48,6 +48,7 @@ test('check 11: a refill of 0 kg is refused and not saved', async ({ page, api, 
 
 test('the level can be set, and a wrong refill deleted', async ({ page }) => {
   await editRow(page, 'Set level', '100');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(hopper(page)).toHaveAttribute('aria-valuenow', '50');
   await logRefill(page, '4 bags');
   await expect(hopper(page)).toHaveAttribute('aria-valuenow', '80');
@@ -57,4 +58,17 @@ test('the level can be set, and a wrong refill deleted', async ({ page }) => {
   await press(page, 'Delete');
 
   await expect(hopper(page)).toHaveAttribute('aria-valuenow', '50');
+});
+
+test.describe('when the chart’s code cannot be fetched', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('the figures stay, and the chart says so', async ({ page, standIn }) => {
+    await page.route('**/BarChart-*', (route) => route.abort());
+    await standIn.script({ feederSecondsToday: 3000 });
+    await page.reload();
+
+    await expect(page.getByText('The chart could not be loaded')).toBeVisible();
+    await expect(page.getByText('30 kg used today')).toBeVisible();
+  });
 });

@@ -69,6 +69,7 @@ export const pellets = {
     daily: 'Daily',
     monthly: 'Monthly',
     none: 'No use has been counted yet.',
+    chartUnavailable: 'The chart could not be loaded. Reload the app when you are online.',
     chart: 'Pellets used: {{bars}}',
   },
 } as const;

@@ -17,7 +17,13 @@ import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { consumptionBars, type Bar, type Period } from './consumptionBars';
 
-const BarChart = lazy(() => import('./BarChart'));
+function ChartUnavailable() {
+  const { t } = useTranslation();
+  return <Note text={t('pellets.use.chartUnavailable')} />;
+}
+
+// In a browser the chart's code is a download of its own, whose failure must not take the app down.
+const BarChart = lazy(() => import('./BarChart').catch(() => ({ default: ChartUnavailable })));
 
 const CHART_HEIGHT = 140;
 
