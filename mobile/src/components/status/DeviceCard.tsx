@@ -29,7 +29,7 @@ export function DeviceCard({ deviceId, onPress }: { deviceId: string; onPress: (
   const unit = useTempUnit();
   const stale = !useFreshness(deviceId).live;
   const device = useDevice(deviceId);
-  const { data: snapshot } = useStatus(deviceId);
+  const { data: snapshot, failure } = useStatus(deviceId);
   const hasAlarms = alarmStore.useSelected([deviceId], (alarms) => Boolean(alarms?.length));
 
   const isWell = !hasAlarms && snapshot?.mode !== 'alarm';
@@ -76,7 +76,11 @@ export function DeviceCard({ deviceId, onPress }: { deviceId: string; onPress: (
           />
         </View>
       ) : (
-        <Note text={t(snapshot === null ? 'status.waiting.title' : 'common.loading')} />
+        <Note
+          text={
+            failure?.message ?? t(snapshot === null ? 'status.waiting.title' : 'common.loading')
+          }
+        />
       )}
       <Divider />
       <Row spread>
