@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { weekWith } from '@boiler/shared/schedule/testing/weeks';
 import type { Locator, Page } from '@playwright/test';
-import { openTab } from './support/app.ts';
+import { cacheOnDisk, openTab } from './support/app.ts';
 import { expectAccessible } from './support/axe.ts';
 import { expect, test } from './support/fixtures.ts';
 import { dayRow, dragOnTimeline, savedWeek, saveWeek } from './support/schedules.ts';
@@ -177,6 +177,9 @@ test('a draft outlives a rejection, a restart and another’s save', async ({
   await press(page, 'Save');
   await expect(page.getByText('Not saved')).toBeVisible();
 
+  // Writes go in order, so once a later one has begun, the draft is safely stored.
+  await standIn.script({ snapshot: { roomTempC: 9.7 } });
+  await expect.poll(() => cacheOnDisk(page)).toContain('"roomTempC":9.7');
   await page.reload();
   await expect(dayRow(page, 'Monday')).toHaveAccessibleName(/Edited.*06:00 to 08:00/);
 
