@@ -30,14 +30,21 @@ function goWithout(error: unknown) {
 let database: Promise<SQLiteDatabase | null> | undefined;
 let queue: Promise<unknown> = Promise.resolve();
 
+/** What a person typed goes first: unlike the server's data, it cannot be fetched again. */
+type Lane = 'typed' | 'fetched';
+const waiting: Record<Lane, (() => Promise<void>)[]> = { typed: [], fetched: [] };
+
 /** One task at a time, so that a write begun before a wipe cannot land after it. */
-function inTurn<Result>(task: (db: SQLiteDatabase) => Promise<Result>): Promise<Result | null> {
-  const result = queue
-    .then(() => (database ??= open().catch(goWithout)))
-    .then((db) => db && task(db))
-    .catch(goWithout);
-  queue = result;
-  return result;
+function inTurn<Result>(task: (db: SQLiteDatabase) => Promise<Result>, lane: Lane = 'fetched') {
+  return new Promise<Result | null>((resolve) => {
+    waiting[lane].push(() =>
+      (database ??= open().catch(goWithout))
+        .then((db) => db && task(db))
+        .catch(goWithout)
+        .then(resolve),
+    );
+    queue = queue.then(() => (waiting.typed.shift() ?? waiting.fetched.shift())?.());
+  });
 }
 
 /** What the app shows before the server answers, or when it cannot. No call here ever rejects. */
@@ -50,9 +57,17 @@ export const cache = {
   },
 
   /** An entry written with a `deviceId` goes when that device does. */
-  async write(key: string, data: unknown, deviceId: string | null = null): Promise<void> {
+  async write(
+    key: string,
+    data: unknown,
+    deviceId: string | null = null,
+    lane?: Lane,
+  ): Promise<void> {
     const json = JSON.stringify(data);
-    await inTurn((db) => db.runAsync('REPLACE INTO entries VALUES (?, ?, ?)', key, deviceId, json));
+    await inTurn(
+      (db) => db.runAsync('REPLACE INTO entries VALUES (?, ?, ?)', key, deviceId, json),
+      lane,
+    );
   },
 
   async keepOnlyDevices(deviceIds: string[]): Promise<void> {

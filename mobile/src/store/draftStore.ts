@@ -69,7 +69,7 @@ function amend(key: WeekKey, changes: Partial<Editing>) {
   if (!draft) return;
   const { base, days, sent } = draft;
   const isWorthKeeping = editedDays(draft).length > 0 || sent.length > 0;
-  void cache.write(idOf(key), isWorthKeeping ? { base, days, sent } : null, key.deviceId);
+  void cache.write(idOf(key), isWorthKeeping ? { base, days, sent } : null, key.deviceId, 'typed');
 }
 
 function endConfirmation(key: WeekKey) {
