@@ -17,7 +17,8 @@ export async function bundleExecutable(): Promise<void> {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: ['better-sqlite3', 'pg-native'],
+    // Native modules. `ws` unmasks frames with `bufferutil` where that could be installed.
+    external: ['better-sqlite3', 'bufferutil', 'pg-native'],
     define: { __filename: 'import.meta.filename' },
     banner: {
       js: [
