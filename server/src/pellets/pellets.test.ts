@@ -156,6 +156,17 @@ describe('a level sensor', () => {
     expect(await pellets()).toMatchObject({ stockKg: 120, source: 'estimate' });
   });
 
+  it('does not warn again when a refill is logged before it shows one', async () => {
+    const { report, refill, warningCount } = await startHopper();
+    await report({ pelletLevelPct: 0 });
+    await refill(15);
+    await report({ pelletLevelPct: 0 });
+    await report({ pelletLevelPct: 7 });
+    expect(await warningCount()).toBe(1);
+    await report({ pelletLevelPct: 5 });
+    expect(await warningCount()).toBe(2);
+  });
+
   it('is not set back by backlog', async () => {
     const { report, pellets, controller } = await startHopper();
     const old = controller.makeReport({ pelletLevelPct: 90 }, { backlog: true });

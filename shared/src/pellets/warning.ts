@@ -3,13 +3,21 @@ import { roundTo } from '../rules/units.ts';
 /** A refill that leaves the level low earns this many points of quiet. */
 const GRACE_PCT = 2;
 
-/** `fromPct` is set after a refill that left the level low: the warning waits until it is down to that. */
-export type LowWarning = { armed: false } | { armed: true; fromPct: number | null };
+export type LowWarning =
+  | { armed: false }
+  | {
+      armed: true;
+      /** Set after a refill that left the level low: the warning waits until it is down to this. */
+      fromPct: number | null;
+      /** The level still read 0 after the refill, as a sensor's does until it has seen the pellets. */
+      awaitsRise?: true;
+    };
 
 export const ARMED: LowWarning = { armed: true, fromPct: null };
 
 export function afterRefill(levelPct: number, thresholdPct: number): LowWarning {
   if (levelPct >= thresholdPct) return ARMED;
+  if (levelPct === 0) return { armed: true, fromPct: 0, awaitsRise: true };
   return { armed: true, fromPct: Math.max(0, roundTo(levelPct - GRACE_PCT, 6)) };
 }
 
@@ -23,6 +31,7 @@ export function stepWarning(
   thresholdPct: number,
 ): { warning: LowWarning; fires: boolean } {
   if (!warning.armed || levelPct === null) return { warning, fires: false };
+  if (warning.awaitsRise) return { warning: afterRefill(levelPct, thresholdPct), fires: false };
   if (levelPct >= thresholdPct) return { warning: ARMED, fires: false };
   const fires = warning.fromPct === null || levelPct <= warning.fromPct;
   return { warning: fires ? { armed: false } : warning, fires };
