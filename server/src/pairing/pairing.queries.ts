@@ -21,12 +21,3 @@ export const changeController = ({ db }: Work, serial: string, changes: Partial<
     .where('serial', '=', serial)
     .returningAll()
     .executeTakeFirstOrThrow();
-
-export async function countOwnedDevices(db: Db, ownerId: string): Promise<number> {
-  const { count } = await db
-    .selectFrom('devices')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('ownerId', '=', ownerId)
-    .executeTakeFirstOrThrow();
-  return count;
-}

@@ -1,9 +1,9 @@
 import { HOUR_MS, toInstant } from '@boiler/shared/clock';
 import { deviceSchema } from '@boiler/shared/contract/device';
-import { MAX_DEVICES_AN_ACCOUNT } from '@boiler/shared/contract/limits';
 import { pairingRequestSchema, waitingClaimSchema } from '@boiler/shared/contract/pairing';
 import type { Context } from '../context.ts';
 import { transact } from '../db/transact.ts';
+import { ACCOUNT_IS_FULL } from '../devices/accountLimit.ts';
 import { selectMemberDevices, toDevice } from '../devices/devices.queries.ts';
 import { ApiError } from '../http/apiError.ts';
 import type { App } from '../http/http.types.ts';
@@ -18,7 +18,7 @@ const REFUSALS: Record<Exclude<TryOutcome, 'paired'>, string> = {
   wrongCode: 'That is not the code that the controller shows.',
   alreadyPaired: 'This controller is paired already. Its owner can share it or remove it.',
   pairingClosed: 'The controller is not open for pairing. Restart it to get a new code.',
-  limitReached: `An account can have at most ${MAX_DEVICES_AN_ACCOUNT} controllers.`,
+  limitReached: ACCOUNT_IS_FULL,
 };
 
 export function registerPairing(app: App, context: Context): void {

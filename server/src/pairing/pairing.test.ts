@@ -88,20 +88,26 @@ describe('pairing a connected controller', () => {
     expect(await enter()).toBe('pairingClosed');
   });
 
-  it('stops at the limit of an account, without using the code up', async () => {
+  it('stops at the limit of an account, shared ones included, without using the code up', async () => {
     const { server, owner, controller, enter } = await unpaired();
+    const neighbour = await server.signIn('neighbour@example.com');
     await server.pair(owner);
     const row = await server.context.db.selectFrom('devices').selectAll().executeTakeFirstOrThrow();
     const others = Array.from({ length: MAX_DEVICES_AN_ACCOUNT - 1 }, (_, n) => ({
       ...row,
       id: `${n}`,
       serial: `${n}`,
+      ownerId: neighbour.userId,
     }));
     await insertRows(server.context, 'devices', others);
+    const shares = others.map(
+      ({ id }) => ({ deviceId: id, userId: owner.userId, role: 'shared' }) as const,
+    );
+    await insertRows(server.context, 'deviceMembers', shares);
 
     await controller.connect();
     expect(await enter()).toBe('limitReached');
-    expect(await enter(TEST_CODE, await server.signIn('neighbour@example.com'))).toBe(201);
+    expect(await enter(TEST_CODE, neighbour)).toBe(201);
   });
 });
 

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_PELLET_SETTINGS, DEFAULT_REPORT_INTERVAL_S } from '@boiler/shared/contract/device';
-import { MAX_DEVICES_AN_ACCOUNT, MAX_PAIRING_TRIES } from '@boiler/shared/contract/limits';
+import { MAX_PAIRING_TRIES } from '@boiler/shared/contract/limits';
 import type { PairingWindow } from '@boiler/shared/contract/link';
-import { lockUser } from '../accounts/users.queries.ts';
 import { fromJson, toFlag } from '../db/columns.ts';
 import type { Work } from '../db/transact.ts';
+import { hasRoomForDevice } from '../devices/accountLimit.ts';
 import { boilerColumnsOf, findDeviceBySerial } from '../devices/devices.queries.ts';
 import { addMember } from '../devices/devices.service.ts';
 import { createSchedules } from '../schedules/schedules.service.ts';
-import { changeController, countOwnedDevices, lockController } from './pairing.queries.ts';
+import { changeController, lockController } from './pairing.queries.ts';
 import type { ClaimRow, ControllerRow } from './pairing.tables.ts';
 
 const DEFAULT_DEVICE_NAME = 'Boiler';
@@ -47,10 +47,7 @@ export async function tryCode(work: Work, claim: ClaimRow): Promise<TryOutcome> 
   const controller = await lockController(work, serial);
   if (await findDeviceBySerial(work.db, serial)) return 'alreadyPaired';
   if (!controller?.code || controller.windowClosesAt <= work.now) return 'pairingClosed';
-  // Or two pairings at once would both find room for one more.
-  await lockUser(work, claim.userId);
-  if ((await countOwnedDevices(work.db, claim.userId)) >= MAX_DEVICES_AN_ACCOUNT)
-    return 'limitReached';
+  if (!(await hasRoomForDevice(work, claim.userId))) return 'limitReached';
 
   const isRight = claim.code === controller.code;
   const wrongTries = controller.wrongTries + (isRight ? 0 : 1);

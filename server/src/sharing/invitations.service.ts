@@ -1,8 +1,9 @@
 import { DAY_MS } from '@boiler/shared/clock';
-import { MAX_DEVICES_AN_ACCOUNT, MAX_SHARES_A_DEVICE } from '@boiler/shared/contract/limits';
+import { MAX_SHARES_A_DEVICE } from '@boiler/shared/contract/limits';
 import { randomToken, tokenHash } from '../accounts/tokens.ts';
-import { lockUser, userById } from '../accounts/users.queries.ts';
+import { userById } from '../accounts/users.queries.ts';
 import type { Work } from '../db/transact.ts';
+import { ACCOUNT_IS_FULL, hasRoomForDevice } from '../devices/accountLimit.ts';
 import { lockDevice } from '../devices/devices.queries.ts';
 import { addMember } from '../devices/devices.service.ts';
 import { ApiError } from '../http/apiError.ts';
@@ -80,26 +81,11 @@ export async function acceptInvitation(work: Work, userId: string, token: string
   if (device?.ownerId === userId) {
     throw new ApiError('conflict', 'You own this controller. Pass the link on to your guest.');
   }
-  await checkRoomFor(work, userId);
+  if (!(await hasRoomForDevice(work, userId))) throw new ApiError('limitReached', ACCOUNT_IS_FULL);
 
   const { email } = await userById(work.db, userId);
   await work.db.deleteFrom('shares').where('tokenHash', '=', invitation.tokenHash).execute();
   await putShare(work, { ...invitation, email, state: 'active', userId, tokenHash: null });
   await addMember(work, deviceId, userId, 'shared');
   return deviceId;
-}
-
-async function checkRoomFor(work: Work, userId: string): Promise<void> {
-  await lockUser(work, userId);
-  const held = await work.db
-    .selectFrom('deviceMembers')
-    .select('role')
-    .where('userId', '=', userId)
-    .execute();
-  if (held.length >= MAX_DEVICES_AN_ACCOUNT) {
-    throw new ApiError(
-      'limitReached',
-      `An account can have at most ${MAX_DEVICES_AN_ACCOUNT} controllers.`,
-    );
-  }
 }
