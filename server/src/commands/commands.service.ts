@@ -27,6 +27,19 @@ const deadlineOf = (command: CommandRow) => command.createdAt + COMMAND_DEADLINE
 const isOverdue = ({ createdAt }: CommandRow, now: number) =>
   Math.abs(now - createdAt) >= COMMAND_DEADLINE_MS;
 
+/** Rejects the command that waits in the slot, and gives what it asked for. */
+async function supersede(work: Work, deviceId: string, slot: string) {
+  const open = await openCommandsOf(work.db, deviceId);
+  const queued = open.find((command) => command.slot === slot && command.state === 'pending');
+  if (!queued) return undefined;
+  await changeCommand(work, queued, {
+    state: 'rejected',
+    error: 'superseded',
+    resolvedAt: work.now,
+  });
+  return fromJson(queued.action);
+}
+
 /** The device must be locked. The same id again gives the first command as it now stands. */
 export async function queueCommand(
   work: Work,
@@ -39,14 +52,10 @@ export async function queueCommand(
   await admit(work, device, action);
 
   const slot = commandSlot(action);
-  for (const queued of await openCommandsOf(work.db, device.id)) {
-    if (queued.slot === slot && queued.state === 'pending') {
-      await changeCommand(work, queued, {
-        state: 'rejected',
-        error: 'superseded',
-        resolvedAt: work.now,
-      });
-    }
+  const replaced = await supersede(work, device.id, slot);
+  // A `settings` command names only some of them, and the others that were waiting are still wanted.
+  if (action.type === 'settings' && replaced?.type === 'settings') {
+    action.payload = { ...replaced.payload, ...action.payload };
   }
 
   const command = await work.db
