@@ -85,6 +85,30 @@ describe('a command', () => {
     expect(await history()).toHaveLength(3);
   });
 
+  it('takes over the other settings of the queued one that it replaces', async () => {
+    const { owner, controller, device, path } = await startHousehold();
+    await owner.command(device.id, 'settings', { reportIntervalS: 10 });
+    const delivered = await controller.link.next('command:run');
+    await owner.command(device.id, 'settings', { timeZone: 'Europe/Lisbon', reportIntervalS: 30 });
+    await owner.patch(path, { reportIntervalS: 60 });
+
+    await controller.answer(delivered.command.id);
+    await controller.answerNext();
+    expect(await owner.read(path)).toMatchObject({
+      timeZone: 'Europe/Lisbon',
+      reportIntervalS: 60,
+    });
+  });
+
+  it('ends an override at a time written without seconds', async () => {
+    const { owner, controller, device } = await startHousehold();
+    const override = { circuit: 'ch', setC: 70, until: '2027-01-11T18:00+01:00' };
+    expect((await owner.command(device.id, 'override', override)).status).toBe(200);
+    expect((await controller.answerNext()).payload).toMatchObject({
+      until: '2027-01-11T18:00:00+01:00',
+    });
+  });
+
   it('cannot be answered by another controller', async () => {
     const { server, controller, send, reread } = await household();
     const neighbour = await server.pair(await server.signIn('neighbour@example.com'));

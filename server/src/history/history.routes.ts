@@ -1,12 +1,11 @@
 import { DAY_MS } from '@boiler/shared/clock';
-import { isDate } from '@boiler/shared/contract/common';
 import {
   dayFiguresSchema,
   historyQuerySchema,
   historySchema,
   type HistoryQuery,
 } from '@boiler/shared/contract/history';
-import { instantIn } from '@boiler/shared/rules/calendar';
+import { instantMeantBy } from '@boiler/shared/rules/calendar';
 import type { Period } from '@boiler/shared/status/timeline';
 import type { Context } from '../context.ts';
 import { deviceFor, deviceParamsSchema } from '../devices/access.ts';
@@ -17,10 +16,8 @@ import { historyOf, todayOf } from './history.service.ts';
 import { recordHistory } from './recording.ts';
 
 function periodOf(query: HistoryQuery, timeZone: string, now: number): Period {
-  const instantOf = (bound: string, hour: number) =>
-    isDate(bound) ? instantIn(timeZone, bound, hour) : Date.parse(bound);
-  const to = query.to ? instantOf(query.to, 24) : now;
-  const from = query.from ? instantOf(query.from, 0) : to - DAY_MS;
+  const to = query.to ? instantMeantBy(query.to, timeZone, 24) : now;
+  const from = query.from ? instantMeantBy(query.from, timeZone, 0) : to - DAY_MS;
   if (query.to && from > to) throw new ApiError('invalid', 'from: Must not be after to');
   // Nothing is stored beyond now, and a shorter period is drawn in finer detail.
   return { from, to: Math.min(to, now) };

@@ -45,6 +45,25 @@ describe('the history', () => {
     expect(await countOf('from=2020-01-01&to=2020-01-01')).toBe(0);
   });
 
+  it('takes a time as people write it, and one without an offset in the boiler’s zone', async () => {
+    const { owner, path } = await household();
+    for (const time of [
+      '2027-01-11T12:00Z',
+      '2027-01-11t12:00:00.000z',
+      '2027-01-11T13:00+01:00',
+      '2027-01-11T07:00:00-0500',
+      '2027-01-11T13:00',
+      '2027-01-11 13:00:00',
+    ]) {
+      const { points } = await owner.read(`${path}/history?from=${time}&to=${time}`);
+      expect(points, time).toMatchObject([{ at: '2027-01-11T12:00:00.000Z' }]);
+    }
+    for (const time of ['2027-01-11T25:00', '2027-02-30', '11.1.2027', '1799668800000']) {
+      const { error } = await owner.read(`${path}/history?from=${time}`);
+      expect(error.message, time).toContain('from: Must be a date such as');
+    }
+  });
+
   it('shows an outage as a gap, until the backlog fills it', async () => {
     const { controller, clock, owner, history, device } = await household();
     const phone = await owner.watch();

@@ -17,6 +17,9 @@ function toApiError(error: FastifyError): ApiError {
   if (statusCode === 413) {
     return new ApiError('tooLarge', `A body can have at most ${MAX_MESSAGE_BYTES / 1024} KiB.`);
   }
+  if (statusCode === 415) {
+    return new ApiError('invalid', 'Send the body as JSON, with content-type: application/json.');
+  }
   if (statusCode < 500) return new ApiError('invalid', message);
   return new ApiError('internal', 'The server could not do that. Try again in a moment.');
 }

@@ -53,6 +53,16 @@ it.each([
   expect([status, body]).toEqual([200, await owner.read(path + clean)]);
 });
 
+it('asks for JSON where a body comes as a form, as `curl -d` sends it', async () => {
+  const { server, owner, path } = await startHousehold();
+  const response = await fetch(server.url + path, {
+    method: 'PATCH',
+    headers: { authorization: `Bearer ${owner.accessToken}` },
+    body: new URLSearchParams({ name: 'Cellar' }),
+  });
+  expect((await response.json()).error.message).toContain('content-type: application/json');
+});
+
 it('names what is wrong with a field that can take two forms', async () => {
   const { owner, device, path } = await startHousehold();
   const override = await owner.command(device.id, 'override', { circuit: 'ch', setC: 60 });

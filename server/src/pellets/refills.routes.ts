@@ -69,6 +69,7 @@ export function registerRefills(app: App, context: Context): void {
       schema: {
         summary: 'Delete a refill',
         params: deviceParamsSchema.extend({ refillId: z.uuid() }),
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -86,6 +87,7 @@ export function registerRefills(app: App, context: Context): void {
         params: deviceParamsSchema,
         querystring: namedRefillSchema,
         body: namedRefillSchema.nullish(),
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

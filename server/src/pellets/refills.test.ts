@@ -27,6 +27,7 @@ describe('refills', () => {
       [-1, { setsLevel: true }, 'kg: Must be 0 or more'],
       [200.1, {}, 'kg: The hopper holds at most 200 kg'],
       [15, { at: '2027-01-12' }, 'at: Must not be in the future, in Europe/Warsaw'],
+      [15, { date: '2027-01-04' }, 'body: Unrecognized key: "date"'],
     ] as const) {
       expect(await refill(kg, more)).toMatchObject({ status: 400, body: { error: { message } } });
     }

@@ -27,6 +27,13 @@ async function household() {
   };
 }
 
+it('takes an end of 00:00 as the end of the day', async () => {
+  const { controller, save, stored } = await household();
+  expect((await save(weekWith({ 0: '18:00-00:00@72' }), 0)).status).toBe(200);
+  await controller.answerNext();
+  expect((await stored()).days).toEqual(EVENING);
+});
+
 it('stores a week only when the controller accepts it', async () => {
   const { owner, controller, save, stored } = await household();
   const live = await owner.watch();

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { circuitSchema, instantSchema, wholeDegreesSchema } from './common.ts';
+import { circuitSchema, instantSchema, typedInstantSchema, wholeDegreesSchema } from './common.ts';
 import { controllerSettingsSchema } from './device.ts';
 import { BOILER_SET_RANGE_C, DHW_SET_RANGE_C } from './limits.ts';
 import { overrideSchema, revisedWeekSchema } from './schedule.ts';
@@ -22,7 +22,7 @@ export const commandActionSchema = z.discriminatedUnion('type', [
     z.union(
       [
         z.object({ circuit: circuitSchema, cancel: z.literal(true) }),
-        overrideSchema.extend({ circuit: circuitSchema }),
+        overrideSchema.extend({ circuit: circuitSchema, until: typedInstantSchema }),
       ],
       'Give a circuit (ch or dhw), with setC and until, or with cancel: true',
     ),

@@ -4,13 +4,30 @@ import type { Range } from './limits.ts';
 /** An instant as the API writes it: ISO 8601. */
 export const instantSchema = z.iso.datetime({ offset: true });
 
-/** A date means that day in the boiler's zone. */
-export const instantOrDateSchema = z.union(
-  [instantSchema, z.iso.date()],
-  'Must be a date such as 2027-01-11, or a time such as 2027-01-11T06:00:00Z',
-);
+/** A space stands for the T, or for the plus of an offset that a query did not percent-encode. */
+const TYPED_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:[\d.]+)?(Z|[-+ ]\d\d:?\d\d)?$/;
 
-export const isDate = (instantOrDate: string) => !instantOrDate.includes('T');
+function inFullForm(typed: string): string {
+  const [, date, time, seconds = ':00', zone = ''] = TYPED_TIME.exec(typed.toUpperCase()) ?? [];
+  if (!date) return typed;
+  return `${date}T${time}${seconds}${zone.replace(' ', '+').replace(/(\d\d)(\d\d)/, '$1:$2')}`;
+}
+
+const typedTimeSchema = z.string().overwrite(inFullForm);
+
+/** An instant in a request, which may leave the seconds out. */
+export const typedInstantSchema = typedTimeSchema.check(instantSchema);
+
+const DATE_OR_TIME = 'Must be a date such as 2027-01-11, or a time such as 2027-01-11T06:00:00Z';
+
+/** A date, or a time without an offset, is in the boiler's zone: see `instantMeantBy`. */
+export const dateOrTimeSchema = z.union(
+  [
+    typedTimeSchema.check(z.iso.datetime({ offset: true, local: true, error: DATE_OR_TIME })),
+    z.iso.date(DATE_OR_TIME),
+  ],
+  DATE_OR_TIME,
+);
 
 /** An instant as the controller link writes it: milliseconds since 1970. */
 export const epochMsSchema = z.int().min(0).max(Date.UTC(9999, 0));
@@ -30,26 +47,33 @@ export function wholeDegreesSchema({ min, max }: Range) {
 /** By lower-case name. Asking `Intl` is slow, and every controller names its zone as it connects. */
 const knownZones = new Map<string, string>();
 
-/** The zone's name in its proper letter case; undefined where there is no such zone. */
-function spellingOfZone(typed: string): string | undefined {
-  const key = typed.toLowerCase();
-  if (knownZones.has(key)) return knownZones.get(key);
+/** The name that `Intl` has for a zone; undefined where there is no such zone. */
+function lookUpZone(timeZone: string): string | undefined {
+  const key = timeZone.toLowerCase();
   try {
-    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions();
-    // `Intl` may answer with another name for the zone, such as Kiev for Kyiv.
-    knownZones.set(key, timeZone.toLowerCase() === key ? timeZone : typed);
+    if (!knownZones.has(key)) {
+      knownZones.set(key, new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone);
+    }
     return knownZones.get(key);
   } catch {
     return undefined;
   }
 }
 
+/** `Intl` gives the letter case, unless it answers with another name, such as Kiev for Kyiv. */
+function spellingOfZone(typed: string): string {
+  const name = typed.replace(/ /g, '_');
+  const known = lookUpZone(name);
+  if (known?.toLowerCase() === name.toLowerCase()) return known;
+  return name.replace(/(^|[/_])[a-z]/g, (initial) => initial.toUpperCase());
+}
+
 export const timeZoneSchema = z
   .string()
   .trim()
   .max(64)
-  .overwrite((typed) => spellingOfZone(typed.replace(/ /g, '_')) ?? typed)
-  .refine(spellingOfZone, 'Not a known time zone. Use a name such as Europe/Warsaw');
+  .overwrite(spellingOfZone)
+  .refine(lookUpZone, 'Not a known time zone. Use a name such as Europe/Warsaw');
 
 export const emailSchema = z
   .string()

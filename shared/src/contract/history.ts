@@ -1,17 +1,11 @@
 import { z } from 'zod';
-import { instantOrDateSchema, instantSchema } from './common.ts';
+import { dateOrTimeSchema, instantSchema } from './common.ts';
 import { lenientModeSchema, measuredSchema, sensorsSchema } from './status.ts';
-
-/** The plus of an offset that was not percent-encoded arrives as a space. */
-const boundSchema = z
-  .string()
-  .overwrite((text) => text.replace(/ (?=\d\d:\d\d$)/, '+'))
-  .pipe(instantOrDateSchema);
 
 /** Without `to`, up to now; without `from`, the 24 hours before `to`. A date includes its whole day. */
 export const historyQuerySchema = z.object({
-  from: boundSchema.optional(),
-  to: boundSchema.optional(),
+  from: dateOrTimeSchema.optional(),
+  to: dateOrTimeSchema.optional(),
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 

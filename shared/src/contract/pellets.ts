@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantOrDateSchema, instantSchema } from './common.ts';
+import { dateOrTimeSchema, instantSchema } from './common.ts';
 
 export const refillSchema = z.object({
   id: z.uuid(),
@@ -13,11 +13,12 @@ export const refillSchema = z.object({
 });
 export type Refill = z.infer<typeof refillSchema>;
 
-export const refillRequestSchema = z.object({
+/** Strict, because a misspelt `at` or `setsLevel` would log another refill than was meant. */
+export const refillRequestSchema = z.strictObject({
   id: z.uuid(),
   kg: z.number(),
-  /** An instant, or a date in the boiler's zone: today counts from now, an earlier day from noon. */
-  at: instantOrDateSchema.optional(),
+  /** Today's date counts from now, and an earlier one from noon. */
+  at: dateOrTimeSchema.optional(),
   setsLevel: z.boolean().optional(),
 });
 export type RefillRequest = z.infer<typeof refillRequestSchema>;

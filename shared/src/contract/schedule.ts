@@ -9,7 +9,7 @@ const wallTimeSchema = z
 /** Wall-clock minutes in the boiler's zone. The start is included and the end is not. */
 export const intervalSchema = z.object({
   start: wallTimeSchema,
-  end: wallTimeSchema,
+  end: wallTimeSchema.overwrite((time) => (time === '00:00' ? '24:00' : time)),
   setC: wholeDegreesSchema(INTERVAL_RANGE_C),
 });
 export type Interval = z.infer<typeof intervalSchema>;

@@ -1,8 +1,7 @@
 import { MINUTE_MS } from '../clock.ts';
-import { isDate } from '../contract/common.ts';
 import type { Device } from '../contract/device.ts';
 import type { RefillRequest } from '../contract/pellets.ts';
-import { dateIn, instantIn } from '../rules/calendar.ts';
+import { dateIn, instantMeantBy } from '../rules/calendar.ts';
 import type { Typed } from '../rules/typedInput.ts';
 
 /** A phone whose clock is this little ahead still means "now". */
@@ -25,7 +24,7 @@ export function refillKgProblem(
 }
 
 /**
- * When a refill counts from, in epoch ms. `at` is an instant, or a date in the boiler's zone:
+ * When a refill counts from, in epoch ms. `at` is a time, or a date in the boiler's zone:
  * today counts from now and an earlier day from its noon.
  */
 export function refillTime(
@@ -37,7 +36,7 @@ export function refillTime(
   if (at === undefined || at === today) return { ok: true, value: now };
   if (at < EARLIEST_REFILL_DATE) return { ok: false, problem: 'tooLongAgo' };
 
-  const instant = isDate(at) ? instantIn(timeZone, at, NOON) : Date.parse(at);
+  const instant = instantMeantBy(at, timeZone, NOON);
   if (instant > now + CLOCK_SLACK_MS) return { ok: false, problem: 'inFuture' };
   return { ok: true, value: Math.min(instant, now) };
 }

@@ -9,6 +9,14 @@ export const dateIn = (timeZone: string, at: number) =>
 export const instantIn = (timeZone: string, date: string, hour = 0) =>
   instantOf(Date.parse(date) / DAY_MS, hour * 60, timeZone);
 
+/** Reads what `dateOrTimeSchema` let through. A date means the given hour of its day. */
+export function instantMeantBy(dateOrTime: string, timeZone: string, hour: number): number {
+  const [date = '', time] = dateOrTime.split('T');
+  if (time === undefined) return instantIn(timeZone, date, hour);
+  if (/[Z+-]/.test(time)) return Date.parse(dateOrTime);
+  return Math.round(instantIn(timeZone, date, Date.parse(`1970-01-01T${time}Z`) / HOUR_MS));
+}
+
 export const startOfDayIn = (timeZone: string, at: number) =>
   instantOf(wallClockAt(at, timeZone).date, 0, timeZone);
 

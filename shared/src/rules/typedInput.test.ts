@@ -117,7 +117,10 @@ describe('time zones', () => {
   test.each([
     [' europe/warsaw ', 'Europe/Warsaw'],
     ['America/New York', 'America/New_York'],
+    ['europe/kyiv', 'Europe/Kyiv'],
     ['Europe/Kyiv', 'Europe/Kyiv'],
+    ['us/eastern', 'Us/Eastern'],
+    ['US/Eastern', 'US/Eastern'],
     ['Warsaw', undefined],
   ])('%j is %j', (text, expected) => {
     expect(timeZoneSchema.safeParse(text).data).toBe(expected);

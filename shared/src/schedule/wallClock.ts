@@ -14,8 +14,9 @@ export interface WallClock {
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 function formatFor(timeZone: string): Intl.DateTimeFormat {
+  const key = timeZone.toLowerCase();
   const format =
-    formats.get(timeZone) ??
+    formats.get(key) ??
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
@@ -25,7 +26,7 @@ function formatFor(timeZone: string): Intl.DateTimeFormat {
       minute: 'numeric',
       hour12: false,
     });
-  formats.set(timeZone, format);
+  formats.set(key, format);
   return format;
 }
 
