@@ -1,7 +1,7 @@
-import type { Mode, OperatingState, Sensor } from '@boiler/shared/contract/status';
+import { sensorSchema, type Mode, type OperatingState } from '@boiler/shared/contract/status';
 import type { Measurements } from '@boiler/shared/status/series';
 
-// Values are stored by their place in these lists, so a new series goes at the end of the second.
+// Values are stored by their place in these two lists, so the first can never change.
 const FIELDS = [
   'powerPct',
   'boilerTempC',
@@ -12,19 +12,7 @@ const FIELDS = [
   'activeSetC',
   'activeDhwSetC',
 ] as const;
-const SENSORS: Sensor[] = [
-  'return',
-  'bufferTop',
-  'bufferBottom',
-  'feeder',
-  'flame',
-  'mixer1',
-  'mixer2',
-  'mixer3',
-  'mixer4',
-  'mixer5',
-  'mixer6',
-];
+const SENSORS = sensorSchema.options;
 
 /**
  * A value for each series; those missing from the end are null. They are in tenths, because JSON

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dateOrTimeSchema, instantSchema } from './common.ts';
-import { lenientModeSchema, measuredSchema, sensorsSchema } from './status.ts';
+import { lenientModeSchema, statusSnapshotSchema } from './status.ts';
 
 /** Without `to`, up to now; without `from`, the 24 hours before `to`. A date includes its whole day. */
 export const historyQuerySchema = z.object({
@@ -9,18 +9,18 @@ export const historyQuerySchema = z.object({
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 
-export const historyPointSchema = z.object({
-  at: instantSchema,
-  boilerTempC: measuredSchema,
-  dhwTempC: measuredSchema,
-  flueTempC: measuredSchema,
-  outdoorTempC: measuredSchema,
-  roomTempC: measuredSchema,
-  sensors: sensorsSchema,
-  powerPct: z.number().nullable(),
-  activeSetC: measuredSchema,
-  activeDhwSetC: measuredSchema,
-  mode: lenientModeSchema,
+export const historyPointSchema = statusSnapshotSchema.pick({
+  at: true,
+  boilerTempC: true,
+  dhwTempC: true,
+  flueTempC: true,
+  outdoorTempC: true,
+  roomTempC: true,
+  sensors: true,
+  powerPct: true,
+  activeSetC: true,
+  activeDhwSetC: true,
+  mode: true,
 });
 export type HistoryPoint = z.infer<typeof historyPointSchema>;
 

@@ -36,7 +36,10 @@ export type ControlMode = z.infer<typeof controlModeSchema>;
 export const outputSchema = z.enum(['feeder', 'fan', 'igniter', 'chPump', 'dhwPump', 'mixer']);
 export type Output = z.infer<typeof outputSchema>;
 
-/** Temperatures that only some installations have. `mixer<n>` is the flow of heating circuit n. */
+/**
+ * Temperatures that only some installations have. `mixer<n>` is the flow of heating circuit n.
+ * The history stores them by their place in this list, so a new one goes at the end.
+ */
 export const sensorSchema = z.enum([
   'return',
   'bufferTop',
@@ -57,8 +60,7 @@ export type TargetSource = z.infer<typeof targetSourceSchema>;
 
 const temperature = z.number().min(-100).max(1500);
 /** Null is "no such sensor, or no value". It is never shown as 0. */
-export const measuredSchema = temperature.nullable();
-export const sensorsSchema = z.partialRecord(sensorSchema, temperature);
+const measuredSchema = temperature.nullable();
 
 /** What the boiler itself says. A driver produces this. */
 export const readingSchema = z.object({
@@ -67,7 +69,7 @@ export const readingSchema = z.object({
   flueTempC: measuredSchema,
   outdoorTempC: measuredSchema,
   roomTempC: measuredSchema,
-  sensors: sensorsSchema,
+  sensors: z.partialRecord(sensorSchema, temperature),
   powerPct: z.int().min(0).max(100).nullable(),
   mode: lenientModeSchema,
   /** The boiler's own word, where the mode is `other`. */
