@@ -15,7 +15,6 @@ export interface Context {
   log: Logger;
   /** Where people reach this server, without a trailing slash. */
   publicUrl: string;
-  dataDir: string;
   /** Undefined where no mail server is set up. */
   mailer: Mailer | undefined;
   hooks: Hooks;

@@ -39,8 +39,8 @@ export interface ServerOptions extends DatabaseLocation, MailOptions {
   webRoot?: string;
   clock?: Clock;
   logLevel?: string;
-  /** Which proxies' `X-Forwarded-For` to believe: all, or a list of addresses and ranges. */
-  trustProxy?: boolean | string;
+  /** Which proxies' `X-Forwarded-For` to believe: a list of addresses and ranges. */
+  trustProxy?: string;
   /** Anyone may make an account, invited or not. */
   openSignUp?: boolean;
   /** Private addresses and ranges to which pushes may go, for a push service of one's own. */
@@ -65,14 +65,13 @@ async function createContext(
   database: Database,
   url: string,
 ): Promise<Context> {
-  const { clock, dataDir } = options;
+  const { clock } = options;
   const log = createLog(options.logLevel ?? 'info');
   const publicUrl = options.publicUrl?.replace(/\/+$/, '') ?? url;
   return {
     ...database,
     clock,
     log,
-    dataDir,
     publicUrl,
     mailer: await openMailer(options, publicUrl),
     hooks: new Hooks(),

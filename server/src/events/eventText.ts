@@ -1,13 +1,12 @@
 import { COMMAND_ERRORS, type CommandAction } from '@boiler/shared/contract/command';
-import type { Circuit, PayloadOf } from '@boiler/shared/contract/common';
+import { CIRCUIT_WORDS, type PayloadOf } from '@boiler/shared/contract/common';
 import type { EventDetail } from '@boiler/shared/contract/event';
 import { MODE_WORDS, type ControlMode } from '@boiler/shared/contract/status';
 import type { TempUnit } from '@boiler/shared/contract/user';
-import { roundTo, shownSetpoint } from '@boiler/shared/rules/units';
+import { roundTo, setpointWithUnit } from '@boiler/shared/rules/units';
 
 type Detail<Kind> = Extract<EventDetail, { kind: Kind }>;
 
-const CIRCUIT_WORDS: Record<Circuit, string> = { ch: 'Heating', dhw: 'Hot water' };
 const CONTROL_MODE_WORDS: Record<ControlMode, string> = {
   auto: 'Auto',
   manual: 'Manual',
@@ -20,7 +19,6 @@ const REFILL_WORDS: Record<Detail<'refill'>['change'], string> = {
   deleted: 'Deleted an entry of',
 };
 
-const degrees = (celsius: number, unit: TempUnit) => `${shownSetpoint(celsius, unit)} °${unit}`;
 const onOrOff = (on: boolean) => (on ? 'on' : 'off');
 
 function describeSettings({
@@ -42,9 +40,9 @@ function describeAction({ type, payload }: CommandAction, unit: TempUnit): strin
     case 'power':
       return `Switch the boiler ${onOrOff(payload.on)}`;
     case 'boilerSet':
-      return `Boiler setpoint ${degrees(payload.setC, unit)}`;
+      return `Boiler setpoint ${setpointWithUnit(payload.setC, unit)}`;
     case 'dhwSet':
-      return `Hot water setpoint ${degrees(payload.setC, unit)}`;
+      return `Hot water setpoint ${setpointWithUnit(payload.setC, unit)}`;
     case 'controlMode':
       return `${CONTROL_MODE_WORDS[payload.mode]} mode`;
     case 'clearAlarm':
@@ -54,7 +52,7 @@ function describeAction({ type, payload }: CommandAction, unit: TempUnit): strin
     case 'override':
       return 'cancel' in payload
         ? `End the ${CIRCUIT_WORDS[payload.circuit].toLowerCase()} override`
-        : `${CIRCUIT_WORDS[payload.circuit]} ${payload.kind ?? 'override'} at ${degrees(payload.setC, unit)}`;
+        : `${CIRCUIT_WORDS[payload.circuit]} ${payload.kind ?? 'override'} at ${setpointWithUnit(payload.setC, unit)}`;
     case 'settings':
       return describeSettings(payload);
   }

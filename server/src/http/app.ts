@@ -14,7 +14,7 @@ import { securityHeadersFor } from './securityHeaders.ts';
 
 interface AppOptions {
   authenticate: Authenticate;
-  trustProxy?: boolean | string;
+  trustProxy?: string;
 }
 
 /** Many clients name JSON on every request, so an empty body is no body and not an error. */

@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@boiler/shared/clock';
 import type { UserNotification } from '@boiler/shared/contract/notification';
+import { SCREEN_PATHS, statusPath } from '@boiler/shared/contract/screens';
 import { OAUTH } from '@boiler/shared/contract/user';
 import type { Selectable } from 'kysely';
 import type { Context } from '../context.ts';
@@ -23,7 +24,6 @@ const retryDelayMs = (attempts: number) =>
   Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (attempts - 1));
 
 const APP_SCHEME = new URL(OAUTH.nativeRedirectUri).protocol;
-const boilerPath = (deviceId: string) => `boiler/${deviceId}/status`;
 
 /** Sends each queued delivery at least once. Any number of servers can work on one queue. */
 export class Outbox {
@@ -112,7 +112,7 @@ export class Outbox {
 
   private async mail(to: string, { title, body, deviceId }: UserNotification): Promise<void> {
     const { mailer, publicUrl } = this.context;
-    const link = `${publicUrl}/${deviceId ? boilerPath(deviceId) : ''}`;
+    const link = publicUrl + (deviceId ? statusPath(deviceId) : SCREEN_PATHS.DeviceList);
     const text = [body, link, 'To stop these, switch notifications off in App settings.'];
     await mailer?.send({ to, subject: title, text: text.join('\n\n') });
   }
@@ -128,7 +128,7 @@ export class Outbox {
 
     // Android opens `url` on a tap, without running the app's code first.
     const { deviceId } = notification;
-    const url = deviceId ? `${APP_SCHEME}//${boilerPath(deviceId)}` : undefined;
+    const url = deviceId ? `${APP_SCHEME}/${statusPath(deviceId)}` : undefined;
     if ((await this.webPush.send({ endpoint, keys }, { ...notification, url })) === 'gone') {
       await db.deleteFrom('pushSubscriptions').where('endpoint', '=', endpoint).execute();
     }

@@ -1,6 +1,6 @@
 import type { UserNotification } from '@boiler/shared/contract/notification';
 import type { TempUnit } from '@boiler/shared/contract/user';
-import { shownReading, shownSetpoint } from '@boiler/shared/rules/units';
+import { setpointWithUnit, shownReading } from '@boiler/shared/rules/units';
 import { wallClockAt } from '@boiler/shared/schedule/wallClock';
 import { toWallTime } from '@boiler/shared/schedule/wallTime';
 import type { Notice, NotifiedHint } from './notice.ts';
@@ -19,8 +19,6 @@ const say = (title: string, ...sentences: (string | false | null)[]): Wording =>
   body: sentences.filter(Boolean).join(' '),
 });
 
-const target = (celsius: number, unit: TempUnit) => `${shownSetpoint(celsius, unit)} °${unit}`;
-
 const waterIs = (celsius: number | null, unit: TempUnit) =>
   celsius !== null && `The water is at ${shownReading(celsius, unit).toFixed(1)} °${unit}.`;
 
@@ -33,7 +31,7 @@ function daysLeft(days: number | null) {
 function leftAs({ boilerOn, activeSetC }: NoticeOf<'noContact'>, unit: TempUnit): string {
   if (!boilerOn) return 'It was switched off.';
   if (activeSetC === null) return 'It was on, with no heating target.';
-  return `It was left with a target of ${target(activeSetC, unit)}.`;
+  return `It was left with a target of ${setpointWithUnit(activeSetC, unit)}.`;
 }
 
 function noContact(notice: NoticeOf<'noContact'>, { tempUnit, timeZone }: Reader): Wording {
@@ -59,7 +57,7 @@ const HINTS: Record<NotifiedHint, (notice: NoticeOf<'hint'>, unit: TempUnit) => 
     say(
       'On but cold',
       waterIs(boilerTempC, unit),
-      activeSetC !== null && `The target is ${target(activeSetC, unit)}.`,
+      activeSetC !== null && `The target is ${setpointWithUnit(activeSetC, unit)}.`,
       'Check the pellets and the burner.',
     ),
 };

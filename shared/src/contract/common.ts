@@ -35,6 +35,7 @@ export const epochMsSchema = z.int().min(0).max(Date.UTC(9999, 0));
 export const circuitSchema = z.enum(['ch', 'dhw']);
 export type Circuit = z.infer<typeof circuitSchema>;
 export const CIRCUITS = circuitSchema.options;
+export const CIRCUIT_WORDS = { ch: 'Heating', dhw: 'Hot water' } as const;
 
 export const perCircuit = <Value extends z.ZodType>(value: Value) =>
   z.object({ ch: value, dhw: value });

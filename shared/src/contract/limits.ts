@@ -22,6 +22,10 @@ export const MAX_SHARES_A_DEVICE = 20;
 export const MAX_HISTORY_POINTS = 500;
 export const EVENTS_A_PAGE = 50;
 
+export const ALARM_CODES: Range = { min: 0, max: 1e9 };
+export const MAX_ALARM_TEXT_LENGTH = 300;
+export const MAX_ALARMS_A_REPORT = 200;
+
 export const COMMAND_DEADLINE_MS = 30_000;
 export const PAIRING_WINDOW_MS = 15 * 60_000;
 export const MAX_PAIRING_TRIES = 5;

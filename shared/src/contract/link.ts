@@ -3,7 +3,12 @@ import { capabilitiesSchema } from './capabilities.ts';
 import { commandErrorSchema, commandRequestSchema } from './command.ts';
 import { epochMsSchema, frameSchema, perCircuit } from './common.ts';
 import { controllerSettingsSchema } from './device.ts';
-import { PAIRING_WINDOW_MS } from './limits.ts';
+import {
+  ALARM_CODES,
+  MAX_ALARM_TEXT_LENGTH,
+  MAX_ALARMS_A_REPORT,
+  PAIRING_WINDOW_MS,
+} from './limits.ts';
 import { pairingCodeSchema, serialSchema } from './pairing.ts';
 import { revisedWeekSchema } from './schedule.ts';
 import { operatingStateSchema } from './status.ts';
@@ -31,9 +36,9 @@ export type BootTime = z.infer<typeof bootTimeSchema>;
 
 export const reportedAlarmSchema = z.object({
   id: z.string().min(1).max(100),
-  code: z.int().min(0).max(1e9),
-  text: z.string().max(300),
-  advice: z.string().max(300).nullable(),
+  code: z.int().min(ALARM_CODES.min).max(ALARM_CODES.max),
+  text: z.string().max(MAX_ALARM_TEXT_LENGTH),
+  advice: z.string().max(MAX_ALARM_TEXT_LENGTH).nullable(),
   raisedAt: epochMsSchema,
   clearedAt: epochMsSchema.nullable(),
   resettable: z.boolean(),
@@ -55,7 +60,7 @@ export const reportSchema = reportKeySchema.extend({
    * All active alarms, and those cleared lately. It is sent in a link's first live report and
    * after each change; left out, it means "no news" and never "no alarms".
    */
-  alarms: z.array(reportedAlarmSchema).max(200).optional(),
+  alarms: z.array(reportedAlarmSchema).max(MAX_ALARMS_A_REPORT).optional(),
 });
 export type Report = z.infer<typeof reportSchema>;
 
@@ -74,7 +79,7 @@ export const boilerDescriptionSchema = z.object({
 });
 export type BoilerDescription = z.infer<typeof boilerDescriptionSchema>;
 
-const pairingSchema = z.object({ deviceId: z.uuid(), settings: controllerSettingsSchema });
+export const pairingSchema = z.object({ deviceId: z.uuid(), settings: controllerSettingsSchema });
 export type Pairing = z.infer<typeof pairingSchema>;
 
 const heartbeatSchema = bootTimeSchema.extend({ boilerUnreachable: z.boolean() });

@@ -16,3 +16,6 @@ export const SCREEN_PATHS = {
 /** Opens Pairing with both fields filled in. */
 export const pairingPath = ({ serial, code }: { serial: string; code: string }) =>
   `${SCREEN_PATHS.Pairing}?serial=${serial}&code=${code}`;
+
+export const statusPath = (deviceId: string) =>
+  `${SCREEN_PATHS.Device.replace(':deviceId', deviceId)}/status`;

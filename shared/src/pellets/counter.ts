@@ -63,6 +63,3 @@ export const reversed = ({ at, feederSeconds, weighedKg, observedMs }: Use): Use
   weighedKg: -weighedKg,
   observedMs: -observedMs,
 });
-
-export const burntKg = ({ feederSeconds, weighedKg }: Record<Unit, number>, rateGps: number) =>
-  (feederSeconds * rateGps) / 1000 + weighedKg;

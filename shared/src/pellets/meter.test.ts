@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../clock.ts';
 import { dateIn } from '../rules/calendar.ts';
-import { burntKg, countOf, type Use } from './counter.ts';
+import { countOf, type Use } from './counter.ts';
 import { countReports, type Meter, type MeteredReport } from './meter.ts';
 
 const ZONE = 'Europe/Warsaw';
@@ -33,7 +33,9 @@ function countBatches(batches: MeteredReport[][]) {
 }
 
 const usesOf = (...reports: MeteredReport[]) => countBatches(reports.map((one) => [one])).uses;
-const kgOf = (uses: Use[]) => uses.reduce((kg, use) => kg + burntKg(use, 10), 0);
+/** At 10 g/s. */
+const kgOf = (uses: Use[]) =>
+  uses.reduce((kg, use) => kg + use.feederSeconds / 100 + use.weighedKg, 0);
 const hoursOf = (uses: Use[]) => uses.reduce((ms, use) => ms + use.observedMs, 0) / HOUR_MS;
 
 describe('counting what was burnt', () => {

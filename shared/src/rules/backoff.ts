@@ -3,7 +3,7 @@ const FIRST_DELAY_MS = 500;
 const LONGEST_DELAY_MS = 10_000;
 
 /** The wait before reconnecting. It is jittered, so that a fleet does not return all at once. */
-export function reconnectDelayMs(failures: number, random: () => number = Math.random): number {
+export function reconnectDelayMs(failures: number): number {
   const ceiling = Math.min(LONGEST_DELAY_MS, FIRST_DELAY_MS * 2 ** failures);
-  return (ceiling / 2) * (1 + random());
+  return (ceiling / 2) * (1 + Math.random());
 }

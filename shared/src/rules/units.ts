@@ -18,6 +18,9 @@ export const shownDifference = (celsius: number, unit: TempUnit) =>
 export const shownSetpoint = (celsius: number, unit: TempUnit) =>
   roundTo(fromCelsius(celsius, unit), 0);
 
+export const setpointWithUnit = (celsius: number, unit: TempUnit) =>
+  `${shownSetpoint(celsius, unit)} °${unit}`;
+
 /** Readings keep one decimal. */
 export const shownReading = (celsius: number, unit: TempUnit) =>
   roundTo(fromCelsius(celsius, unit), 1);
