@@ -6,10 +6,18 @@ import { setTimeout as sleep, setImmediate as nextTurn } from 'node:timers/promi
  */
 const COMMIT_SPACING_MS = 10;
 
-interface Waiting<Item, Result> {
-  item: Item;
+/**
+ * Hears how an item ended, and must not throw. It stands in for a promise, because the sign-in
+ * library's async context makes each promise in the process several times dearer.
+ */
+export interface Outcome<Result> {
   resolve(result: Result): void;
   reject(error: unknown): void;
+}
+
+interface Waiting<Item, Result> {
+  item: Item;
+  outcome: Outcome<Result>;
 }
 
 /** One transaction is in flight, and the next takes whatever queued meanwhile, in order. */
@@ -28,11 +36,9 @@ export class GroupCommit<Item, Result> {
     return this.queue.length;
   }
 
-  add(item: Item): Promise<Result> {
-    return new Promise((resolve, reject) => {
-      this.queue.push({ item, resolve, reject });
-      this.draining ??= this.drain();
-    });
+  add(item: Item, outcome: Outcome<Result>): void {
+    this.queue.push({ item, outcome });
+    this.draining ??= this.drain();
   }
 
   private async drain(): Promise<void> {
@@ -49,9 +55,9 @@ export class GroupCommit<Item, Result> {
   private async settle(batch: Waiting<Item, Result>[]): Promise<void> {
     try {
       const results = await this.commit(batch.map(({ item }) => item));
-      results.forEach((result, index) => batch[index]?.resolve(result));
+      results.forEach((result, index) => batch[index]?.outcome.resolve(result));
     } catch (error) {
-      if (batch.length === 1) return batch[0]?.reject(error);
+      if (batch.length === 1) return batch[0]?.outcome.reject(error);
       const middle = Math.ceil(batch.length / 2);
       await this.settle(batch.slice(0, middle));
       await this.settle(batch.slice(middle));

@@ -14,6 +14,7 @@ import type { RawData, WebSocket } from 'ws';
 import { z } from 'zod';
 import { readFrame, sendText, SOCKET_CLOSE } from '../http/sockets.ts';
 import { ControllerSession } from './controllerSession.ts';
+import { Countdown } from './countdown.ts';
 import type { Channel, LinkServices } from './link.types.ts';
 
 /** With this much received and not yet dealt with, the link stops reading. */
@@ -33,7 +34,7 @@ export class ControllerLink implements Channel {
   /** The last of the tasks that are under way or waiting, if there is any. */
   private turn: Promise<unknown> | undefined;
   /** Reports are not awaited one by one, so that a link's backlog shares commits. */
-  private lastReport: Promise<unknown> | undefined;
+  private readonly reportsUnderWay = new Countdown();
   private unfinishedBytes = 0;
 
   constructor(
@@ -67,7 +68,7 @@ export class ControllerLink implements Channel {
   /** After the socket has closed: finishes what was begun, and notes that the controller has gone. */
   async end(): Promise<void> {
     await this.turn;
-    await this.lastReport;
+    await this.reportsUnderWay.reachZero();
     await this.session?.end();
   }
 
@@ -93,10 +94,18 @@ export class ControllerLink implements Channel {
   }
 
   private store(session: ControllerSession, report: Report, bytes: number): void {
-    this.lastReport = session.store(report).then((isStored) => {
-      if (isStored) this.acknowledge(report);
-      this.finish(bytes);
-    }, this.fail);
+    this.reportsUnderWay.up();
+    session.store(report, {
+      resolve: (isStored) => {
+        if (isStored) this.acknowledge(report);
+        this.finish(bytes);
+        this.reportsUnderWay.down();
+      },
+      reject: (error) => {
+        this.fail(error);
+        this.reportsUnderWay.down();
+      },
+    });
   }
 
   private acknowledge({ bootId, seq }: ReportKey): void {
@@ -112,7 +121,8 @@ export class ControllerLink implements Channel {
 
     if (frame.type === 'report:store') return this.store(session, frame.payload, bytes);
     // An answer follows the report that shows its effect, and must not be seen before it.
-    const earlier = frame.type === 'command:answered' ? this.lastReport : undefined;
+    const earlier =
+      frame.type === 'command:answered' ? this.reportsUnderWay.reachZero() : undefined;
     return Promise.resolve(earlier)
       .then(() => (this.isOpen() ? session.handle(frame) : undefined))
       .then(finished);

@@ -9,6 +9,7 @@ import {
 } from '@boiler/shared/contract/link';
 import { openCommandsOf } from '../commands/commands.queries.ts';
 import { releaseCommands, takeAnswer } from '../commands/commands.service.ts';
+import type { Outcome } from '../db/groupCommit.ts';
 import { transact } from '../db/transact.ts';
 import type { ReportSource } from '../status/ingest.ts';
 import { ControllerClock } from './controllerClock.ts';
@@ -70,10 +71,11 @@ export class ControllerSession {
   }
 
   /** True once the report may be acknowledged: after its commit, or at once while unpaired. */
-  store(report: Report): Promise<boolean> {
+  store(report: Report, outcome: Outcome<boolean>): void {
     // A clock that runs ahead must not keep a dead controller looking online.
     report.at = Math.min(report.at, this.services.context.clock.now());
-    return this.source ? this.services.ingest.store(this.source, report) : Promise.resolve(true);
+    if (this.source) this.services.ingest.store(this.source, report, outcome);
+    else outcome.resolve(true);
   }
 
   async handle({

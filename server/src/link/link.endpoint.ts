@@ -29,7 +29,8 @@ function createServices(context: Context, givenSerial: string | undefined): Link
     givenSerial,
     ingest: new Ingest(context),
     sessionsBySerial: new MultiMap(),
-    inSharedTransaction: (task) => shared.add(task) as ReturnType<typeof task>,
+    inSharedTransaction: (task) =>
+      new Promise((resolve, reject) => shared.add(task, { resolve, reject })),
   };
 }
 

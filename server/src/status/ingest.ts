@@ -1,7 +1,7 @@
 import type { Report } from '@boiler/shared/contract/link';
 import { storeAlarms } from '../alarms/alarms.service.ts';
 import type { Context } from '../context.ts';
-import { GroupCommit } from '../db/groupCommit.ts';
+import { GroupCommit, type Outcome } from '../db/groupCommit.ts';
 import { transact, type Work } from '../db/transact.ts';
 import { recordEvents, type NewEvent } from '../events/events.service.ts';
 import type { DeviceReports } from '../hooks.ts';
@@ -40,8 +40,8 @@ export class Ingest {
   }
 
   /** Resolves after the commit. False if the source no longer speaks for its device. */
-  store(source: ReportSource, report: Report): Promise<boolean> {
-    return this.batches.add({ source, report });
+  store(source: ReportSource, report: Report, outcome: Outcome<boolean>): void {
+    this.batches.add({ source, report }, outcome);
   }
 
   private async commit(arrivals: Arrival[]): Promise<boolean[]> {
