@@ -6,17 +6,9 @@ import type { TestServer } from '@boiler/server/testing/testServer';
 import { ERROR_STATUS, errorBodySchema } from '@boiler/shared/contract/error';
 import { OAUTH } from '@boiler/shared/contract/user';
 import fc from 'fast-check';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { oddText, samplesOf, type JsonSchema } from './testing/fromSchema.ts';
-import {
-  expectReadable,
-  FUZZ_RUNS,
-  FUZZ_TIMEOUT,
-  KNOWN,
-  startTarget,
-} from './testing/fuzzTarget.ts';
-
-vi.setConfig(FUZZ_TIMEOUT);
+import { expectReadable, FUZZ_RUNS, KNOWN, startTarget } from './testing/fuzzTarget.ts';
 
 interface Operation {
   parameters?: { in: string; name: string; required: boolean; schema: JsonSchema }[];

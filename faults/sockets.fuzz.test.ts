@@ -9,18 +9,10 @@ import {
   liveUpdateSchema,
 } from '@boiler/shared/contract/live';
 import { sampleCapabilities } from '@boiler/shared/testing/samples';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { samplesOf, type Known } from './testing/fromSchema.ts';
-import {
-  expectReadable,
-  FUZZ_RUNS,
-  FUZZ_TIMEOUT,
-  KNOWN,
-  startTarget,
-} from './testing/fuzzTarget.ts';
-
-vi.setConfig(FUZZ_TIMEOUT);
+import { expectReadable, FUZZ_RUNS, KNOWN, startTarget } from './testing/fuzzTarget.ts';
 
 const framesOf = (schema: z.ZodType, known: Known, count: number) =>
   samplesOf(z.toJSONSchema(schema, { io: 'input' }), known, count).map((frame) =>

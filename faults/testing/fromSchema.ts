@@ -48,7 +48,7 @@ function texts({ format = '', pattern, minLength = 0, maxLength = 300 }: JsonSch
 }
 
 /** Values at the edges of what the schema allows. One part in `oddOneIn` is anything at all. */
-export function fromSchema(root: JsonSchema, known: Known, oddOneIn: number): Arbitrary<unknown> {
+function fromSchema(root: JsonSchema, known: Known, oddOneIn: number): Arbitrary<unknown> {
   const part = (schema: unknown, name = ''): Arbitrary<unknown> =>
     fc.oneof(
       { arbitrary: fitting(schema as JsonSchema), weight: known[name] ? 1 : oddOneIn },

@@ -7,7 +7,8 @@ import { expect, vi } from 'vitest';
 /** For each route or kind of frame. */
 export const FUZZ_RUNS = Number(process.env.FUZZ_RUNS ?? 40);
 
-export const FUZZ_TIMEOUT = { testTimeout: FUZZ_RUNS * 4 * SECOND_MS };
+// For the tests of the file that imports this one.
+vi.setConfig({ testTimeout: FUZZ_RUNS * 4 * SECOND_MS });
 
 export const KNOWN = {
   email: ['guest@example.com', 'Guest@Example.com '],

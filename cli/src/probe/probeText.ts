@@ -1,5 +1,5 @@
 import { UNSUPPORTED_REASONS, type Feature } from '@boiler/shared/contract/capabilities';
-import type { Circuit } from '@boiler/shared/contract/common';
+import { CIRCUIT_WORDS, type Circuit } from '@boiler/shared/contract/common';
 import {
   outputSchema,
   sensorSchema,
@@ -13,7 +13,6 @@ type Row = [label: string, value: string];
 
 const LABEL_WIDTH = 20;
 const UNKNOWN = '—';
-const CIRCUIT_NAMES: Record<Circuit, string> = { ch: 'heating', dhw: 'hot water' };
 
 const OUTPUT_NAMES: Record<Output, string> = {
   feeder: 'Feeder',
@@ -55,6 +54,7 @@ function circuitText(tempC: number | null, setC: number | null, activeC: number 
 }
 
 function statusRows({ snapshot, burnRateKgH }: ProbeReport): Row[] {
+  const timers = snapshot.ownTimers.map((circuit) => CIRCUIT_WORDS[circuit].toLowerCase());
   return [
     ['Switched', onOrOff(snapshot.boilerOn)],
     ['Mode', snapshot.modeText ?? snapshot.mode],
@@ -63,7 +63,7 @@ function statusRows({ snapshot, burnRateKgH }: ProbeReport): Row[] {
     ['Pellet level', amount(snapshot.pelletLevelPct, '%')],
     ['Burn rate', amount(burnRateKgH, 'kg/h')],
     ['Burnt today', amount(snapshot.burntKgToday, 'kg')],
-    ['Its own timers', snapshot.ownTimers.map((on) => CIRCUIT_NAMES[on]).join(', ') || 'none on'],
+    ['Its own timers', timers.join(', ') || 'none on'],
   ];
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@boiler/shared/clock';
+import { MAX_ALARM_TEXT_LENGTH, MAX_ALARMS_A_REPORT } from '@boiler/shared/contract/limits';
 import type { ReportedAlarm } from '@boiler/shared/contract/link';
 import { instantOf } from '@boiler/shared/schedule/wallClock';
 import type { BoilerAlarm } from '../drivers/driver.types.ts';
@@ -11,9 +12,6 @@ const CLOCK_TOLERANCE_MS = 15 * MINUTE_MS;
 const OLDEST_ENTRY_MS = 5 * 365 * DAY_MS;
 /** A cleared alarm is repeated for as long as an outage's reports are kept. */
 const REPEAT_CLEARED_MS = 7 * DAY_MS;
-/** The link's limits. */
-const MAX_REPORTED = 200;
-const MAX_TEXT_LENGTH = 300;
 
 /** One successful read of the boiler's alarms. */
 export interface Sighting {
@@ -47,8 +45,8 @@ function opened(seen: BoilerAlarm, sighting: Sighting): AlarmRecord {
     alarm: {
       id: randomUUID(),
       code: seen.code,
-      text: seen.text.slice(0, MAX_TEXT_LENGTH),
-      advice: seen.advice?.slice(0, MAX_TEXT_LENGTH) ?? null,
+      text: seen.text.slice(0, MAX_ALARM_TEXT_LENGTH),
+      advice: seen.advice?.slice(0, MAX_ALARM_TEXT_LENGTH) ?? null,
       resettable: seen.resettable,
       raisedAt,
       clearedAt: seen.active ? null : Math.max(raisedAt, clearedAt),
@@ -93,5 +91,5 @@ export const alarmsToReport = (records: AlarmRecord[], now: number): ReportedAla
   records
     .filter((record) => isNews(record, now))
     .sort((a, b) => +isActive(b) - +isActive(a) || b.alarm.raisedAt - a.alarm.raisedAt)
-    .slice(0, MAX_REPORTED)
+    .slice(0, MAX_ALARMS_A_REPORT)
     .map(({ alarm }) => alarm);

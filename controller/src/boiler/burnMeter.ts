@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@boiler/shared/clock';
+import { roundTo } from '@boiler/shared/rules/units';
 
 /** Past this, nobody knows what the burner did between two readings, so nothing is added. */
 const LONGEST_GAP_MS = 5 * MINUTE_MS;
@@ -15,6 +16,6 @@ export class BurnMeter {
       this.kg += (((previous.rateKgH + rateKgH) / 2) * (uptimeMs - previous.uptimeMs)) / HOUR_MS;
     }
     this.previous = { rateKgH, uptimeMs, date };
-    return Math.round(this.kg * 1000) / 1000;
+    return roundTo(this.kg, 3);
   }
 }

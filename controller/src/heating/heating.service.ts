@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@boiler/shared/clock';
-import { CIRCUITS, type Circuit } from '@boiler/shared/contract/common';
+import { CIRCUIT_WORDS, CIRCUITS, type Circuit } from '@boiler/shared/contract/common';
 import { overrideInForce } from '@boiler/shared/schedule/target';
 import type { Boiler, IsInTime } from '../boiler/boiler.service.ts';
 import { reasonFor, Refusal } from '../commands/refusal.ts';
@@ -13,7 +13,6 @@ import type { Intent } from './operatingState.ts';
 /** After a start, the boiler is left as it is for this long while the time gets confirmed. */
 export const CLOCK_GRACE_MS = 2 * MINUTE_MS;
 
-const CIRCUIT_NAMES: Record<Circuit, string> = { ch: 'heating', dhw: 'hot water' };
 const anyTime: IsInTime = () => true;
 
 /** Holds each circuit to its schedule or override. Every method returns the boiler as it left it. */
@@ -52,7 +51,7 @@ export class Heating {
       try {
         state = await this.steer(state, circuit, goal);
       } catch (error) {
-        const what = `Could not set ${CIRCUIT_NAMES[circuit]} to ${goal.setC} °C`;
+        const what = `Could not set ${CIRCUIT_WORDS[circuit].toLowerCase()} to ${goal.setC} °C`;
         events.emit('trouble', `${what}. ${messageOf(error)}`);
       }
     }

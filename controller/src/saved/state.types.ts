@@ -1,8 +1,8 @@
 import { perCircuit } from '@boiler/shared/contract/common';
-import { controllerSettingsSchema } from '@boiler/shared/contract/device';
 import {
   boilerDescriptionSchema,
   commandAnswerSchema,
+  pairingSchema,
   reportedAlarmSchema,
 } from '@boiler/shared/contract/link';
 import { emptyWeek, overrideSchema, revisedWeekSchema } from '@boiler/shared/contract/schedule';
@@ -42,7 +42,7 @@ const alarmRecordSchema = z.object({
 export type AlarmRecord = z.infer<typeof alarmRecordSchema>;
 
 export const savedStateSchema = z.object({
-  pairing: z.object({ deviceId: z.uuid(), settings: controllerSettingsSchema }).nullable(),
+  pairing: pairingSchema.nullable(),
   /** Reset at the controller, and the server has not heard yet. */
   resetPending: z.boolean(),
   boiler: z

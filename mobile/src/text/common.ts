@@ -1,5 +1,6 @@
 import { UNSUPPORTED_REASONS } from '@boiler/shared/contract/capabilities';
 import { COMMAND_ERRORS } from '@boiler/shared/contract/command';
+import { CIRCUIT_WORDS } from '@boiler/shared/contract/common';
 import { MODE_WORDS } from '@boiler/shared/contract/status';
 
 export const common = {
@@ -17,7 +18,7 @@ export const common = {
   needsConnection: 'This needs a connection to the server.',
   lower: 'Lower {{name}}',
   raise: 'Raise {{name}}',
-  circuit: { ch: 'Heating', dhw: 'Hot water' },
+  circuit: CIRCUIT_WORDS,
   mode: MODE_WORDS,
   unsupported: UNSUPPORTED_REASONS,
   commandError: COMMAND_ERRORS,

@@ -1,10 +1,10 @@
-import { createHash } from 'node:crypto';
 import type {
   BoilerDescription,
   Hello,
   Pairing,
   PairingWindow,
 } from '@boiler/shared/contract/link';
+import { tokenHash } from '../accounts/tokens.ts';
 import { toFlag, toJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import type { Work } from '../db/transact.ts';
@@ -46,7 +46,7 @@ async function lockDeviceOf(work: Work, serial: string): Promise<DeviceRow | und
 
 /** Makes this link the controller's only one. Undefined if the serial belongs to another secret. */
 async function takeOver(work: Work, { serial, secret, boiler }: Hello, linkId: string) {
-  const secretHash = createHash('sha256').update(secret).digest('base64url');
+  const secretHash = tokenHash(secret);
   const earlier = await lockController(work, serial);
   if (earlier && earlier.secretHash !== secretHash) return undefined;
   if (earlier?.linkId) work.signal({ type: 'controllerChanged', serial });

@@ -1,4 +1,4 @@
-import type { Range } from '@boiler/shared/contract/limits';
+import { ALARM_CODES, type Range } from '@boiler/shared/contract/limits';
 import { isWithin } from '@boiler/shared/rules/ranges';
 import { roundTo } from '@boiler/shared/rules/units';
 import { z } from 'zod';
@@ -19,7 +19,6 @@ const PLAUSIBLE_C = {
 } satisfies Record<string, Range>;
 export type Thermometer = keyof typeof PLAUSIBLE_C;
 
-const ALARM_CODES: Range = { min: 0, max: 1e9 };
 const localTimeSchema = z.iso.datetime({ local: true, precision: 0 }).length(19);
 
 /** A JSON string, in which a quotation mark may be doubled. One left open runs to the end. */

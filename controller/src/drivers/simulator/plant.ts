@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@boiler/shared/clock';
 import { DEFAULT_PELLET_SETTINGS } from '@boiler/shared/contract/device';
 import type { Reading } from '@boiler/shared/contract/status';
+import { roundTo } from '@boiler/shared/rules/units';
 import { BURNER_KW, nextMode, powerPct } from './burner.ts';
 import type { Plant } from './simulator.types.ts';
 
@@ -25,7 +26,7 @@ const LONGEST_STEP_MS = 20 * SECOND_MS;
 const { hopperCapacityKg, feederRateGps } = DEFAULT_PELLET_SETTINGS;
 
 const wave = (at: number, periodMs: number) => Math.sin((2 * Math.PI * at) / periodMs);
-const tenths = (value: number) => Math.round(value * 10) / 10;
+const tenths = (value: number) => roundTo(value, 1);
 
 /** Coldest before dawn, with the weather turning every few days. */
 const outdoorC = (at: number) =>

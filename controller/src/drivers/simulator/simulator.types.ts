@@ -1,11 +1,12 @@
 import { perCircuit } from '@boiler/shared/contract/common';
+import { ALARM_CODES, MAX_ALARM_TEXT_LENGTH } from '@boiler/shared/contract/limits';
 import { modeSchema } from '@boiler/shared/contract/status';
 import { z } from 'zod';
 
 export const simulatedAlarmSchema = z.object({
-  code: z.int().min(0).max(1e9),
-  text: z.string().trim().min(1).max(300),
-  advice: z.string().max(300).nullable().default(null),
+  code: z.int().min(ALARM_CODES.min).max(ALARM_CODES.max),
+  text: z.string().trim().min(1).max(MAX_ALARM_TEXT_LENGTH),
+  advice: z.string().max(MAX_ALARM_TEXT_LENGTH).nullable().default(null),
   resettable: z.boolean().default(true),
 });
 export type SimulatedAlarm = z.infer<typeof simulatedAlarmSchema>;
