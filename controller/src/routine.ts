@@ -15,7 +15,7 @@ import { operatingStateOf } from './heating/operatingState.ts';
 import type { Outbox } from './reports/outbox.ts';
 import { Reporter } from './reports/reporter.ts';
 
-export interface RoutineOptions {
+interface RoutineOptions {
   pollEveryMs: number;
   adjustState?: (state: OperatingState) => OperatingState;
 }

@@ -9,7 +9,7 @@ import type { Phone } from './phone.ts';
 /** Paces the load, and keeps it under the rate limit of commands. */
 const PAUSE_MS = 60;
 
-export interface SentCommand {
+interface SentCommand {
   id: string;
   setC?: number;
   /** When the phone knew that the server had it, on the harness's monotonic clock. */

@@ -15,7 +15,7 @@ type Payload<Type extends CommandAction['type']> = PayloadOf<CommandAction, Type
 export type BoilerAction = Exclude<CommandAction, { type: 'settings' }>;
 
 /** One command's turn at the boiler, which was read just now. */
-export interface Turn {
+interface Turn {
   context: ControllerContext;
   boiler: Boiler;
   heating: Heating;

@@ -8,7 +8,7 @@ import type { z } from 'zod';
 import type { PairingWindows } from '../pairing/windows.ts';
 import type { Radio } from './radio.types.ts';
 
-export interface SetupAnswer {
+interface SetupAnswer {
   status: number;
   body?: unknown;
 }

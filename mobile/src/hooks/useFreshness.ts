@@ -9,7 +9,7 @@ import { cancelAll } from '../utils/signal';
 /** The five links between a person and their boiler, of which the nearest broken one is named. */
 export type Outage = 'phoneOffline' | 'serverUnreachable' | Exclude<Presence, 'online'>;
 
-export interface Freshness {
+interface Freshness {
   /** `connecting`: what is held is too old to trust, and the server has yet to say why. */
   state: 'live' | 'connecting' | Outage;
   live: boolean;

@@ -17,7 +17,7 @@ interface Definition<Key extends string[], Data> {
   pollEveryMs?: number;
 }
 
-export interface Entry<Data> {
+interface Entry<Data> {
   data?: Data;
   /** Why the last fetch failed. The data from before it stays. */
   failure?: Failure;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface Toast {
+interface Toast {
   tone: 'success' | 'error' | 'info';
   message: string;
   action?: { label: string; onPress: () => void };

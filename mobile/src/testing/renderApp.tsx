@@ -26,7 +26,7 @@ interface Household {
   alarms?: Alarm[];
 }
 
-export function storeTokens(access_token = 'access-1', refresh_token = 'refresh-1') {
+function storeTokens(access_token = 'access-1', refresh_token = 'refresh-1') {
   fakePhone.keychain.set('tokens', JSON.stringify({ access_token, refresh_token }));
 }
 

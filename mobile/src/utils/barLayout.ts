@@ -39,7 +39,7 @@ const collide = (a: Box, b: Box) =>
   a.bottom < b.bottom + b.height &&
   b.bottom < a.bottom + a.height;
 
-export interface Label {
+interface Label {
   /** What it stands on. */
   over: Box;
   width: number;

@@ -6,7 +6,7 @@ import { takeSecret } from './secrets.queries.ts';
 import { endAllSignIns } from './signIns.service.ts';
 import { insertUser, storePasswordHash, userByEmail } from './users.queries.ts';
 
-export interface NewAccount {
+interface NewAccount {
   email: string;
   /** The part of the address before the @, unless given. */
   name?: string;

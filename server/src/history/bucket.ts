@@ -43,7 +43,7 @@ function extremesOf(moments: Values[], series: number): Values {
 }
 
 /** Takes at least one bucket, in the order of time. */
-export function merge(buckets: Bucket[]): Bucket {
+function merge(buckets: Bucket[]): Bucket {
   const merged: Bucket = { from: Infinity, to: -Infinity, early: [], late: [], secondsIn: {} };
   const moments: Values[] = [];
   let seriesCount = 0;

@@ -23,7 +23,7 @@ import { openWindow } from '../pairing/window.ts';
 import { adoptSchedules } from '../schedules/schedules.service.ts';
 
 /** What the tables say of a controller. */
-export interface Standing {
+interface Standing {
   linkId: string | null;
   pairing: Pairing | null;
   closedWindowId: string | null;

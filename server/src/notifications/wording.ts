@@ -5,7 +5,7 @@ import { wallClockAt } from '@boiler/shared/schedule/wallClock';
 import { toWallTime } from '@boiler/shared/schedule/wallTime';
 import type { Notice, NotifiedHint } from './notice.ts';
 
-export interface Reader {
+interface Reader {
   tempUnit: TempUnit;
   /** The boiler's zone. */
   timeZone: string;

@@ -5,7 +5,7 @@ import { fromJson, toJson } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import type { Work } from '../db/transact.ts';
 
-export type HeldSchedules = Record<Circuit, RevisedWeek>;
+type HeldSchedules = Record<Circuit, RevisedWeek>;
 
 const UNSAVED: RevisedWeek = { days: emptyWeek(), revision: 0 };
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from './common.ts';
 
-export const notificationKindSchema = z.enum([
+const notificationKindSchema = z.enum([
   'alarm',
   'lowPellets',
   'noContact',

@@ -5,7 +5,7 @@ import { roundTo } from '../rules/units.ts';
 
 export const AVERAGE_OVER_MS = 7 * DAY_MS;
 
-export interface Burn {
+interface Burn {
   kg: number;
   observedMs: number;
 }

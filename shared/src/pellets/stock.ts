@@ -1,7 +1,7 @@
 import type { Refill } from '../contract/pellets.ts';
 import { clamp } from '../rules/ranges.ts';
 
-export interface StockStep extends Pick<Refill, 'kg' | 'setsLevel'> {
+interface StockStep extends Pick<Refill, 'kg' | 'setsLevel'> {
   /** Burnt since the step before. */
   burntBeforeKg: number;
 }

@@ -34,7 +34,7 @@ function setpointAskedBy(action: CommandAction) {
   return null;
 }
 
-export type Obstacle =
+type Obstacle =
   { error: 'unsupported'; reason: UnsupportedReason } | { error: 'outOfRange'; range: Range };
 
 /** Why this boiler cannot carry the action out, or null. The server and the controller both ask. */

@@ -4,7 +4,7 @@ import type { TempUnit } from '../contract/user.ts';
 export const roundTo = (value: number, decimals: number) =>
   Math.round(value * 10 ** decimals) / 10 ** decimals + 0;
 
-export const fromCelsius = (celsius: number, unit: TempUnit) =>
+const fromCelsius = (celsius: number, unit: TempUnit) =>
   unit === 'F' ? celsius * 1.8 + 32 : celsius;
 
 export const toCelsius = (degrees: number, unit: TempUnit) =>

@@ -4,7 +4,7 @@ import { clamp } from '../rules/ranges.ts';
 import { DAYS, WEEKEND } from './wallTime.ts';
 
 export const STARTERS = ['workingWeek', 'homeAllDay', 'nightsLower'] as const;
-export type Starter = (typeof STARTERS)[number];
+type Starter = (typeof STARTERS)[number];
 
 /** No period rises above the owner's setpoint, so a starter never scalds or burns more than Manual. */
 type Period = [start: string, end: string, belowSetpointC: number];

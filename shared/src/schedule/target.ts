@@ -30,7 +30,7 @@ export interface Target {
   source: Exclude<TargetSource, 'boiler'>;
 }
 
-export interface TargetChange extends Target {
+interface TargetChange extends Target {
   /** Epoch ms. */
   at: number;
 }

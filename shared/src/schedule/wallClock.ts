@@ -4,7 +4,7 @@ import { dayAfter, MINUTES_A_DAY, type Day } from './wallTime.ts';
 const DAY_OF_THE_EPOCH: Day = 3;
 
 /** What a clock on the boiler's wall shows. */
-export interface WallClock {
+interface WallClock {
   /** Calendar days since 1970-01-01. */
   date: number;
   day: Day;

@@ -17,7 +17,7 @@ const MOST_STEPS = 4;
 /** A narrower axis would blow a sensor's jitter up into mountains. */
 const LEAST_SPREAD = 2;
 
-export interface ValueAxis extends Range {
+interface ValueAxis extends Range {
   ticks: number[];
 }
 

@@ -6,7 +6,7 @@ const WIDENING_STEP_C = 5;
 /** A faulty sensor can read hundreds of degrees; a tick for each would be a smear. */
 const MOST_TICKS = 70;
 
-export interface GaugeScale extends Range {
+interface GaugeScale extends Range {
   /** The temperature of each tick, evenly spaced from `min` to `max`. */
   ticksC: number[];
 }

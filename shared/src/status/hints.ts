@@ -14,8 +14,8 @@ const COLD_FOR_MS = HOUR_MS;
 const UNOBSERVED_MS = 10 * MINUTE_MS;
 
 /** One start every half hour wears the igniter, and wastes the pellets of each burn-out. */
-export const MANY_IGNITIONS = 8;
-export const IGNITION_WINDOW_MS = 4 * HOUR_MS;
+const MANY_IGNITIONS = 8;
+const IGNITION_WINDOW_MS = 4 * HOUR_MS;
 
 /** What the hints need to remember between readings. It is plain JSON. */
 export interface HintMemory {

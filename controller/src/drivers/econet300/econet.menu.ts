@@ -15,7 +15,7 @@ const PARAMETER_ROW = 1;
 /** Winter and summer as the first two choices, in the panel's language. */
 const SEASON_WORDS = ['winter|summer', 'winter|sommer', 'zima|lato', 'zima|léto', 'зима|лято'];
 
-export interface Menu {
+interface Menu {
   /** `rmParamsData` */
   items: unknown;
   /** `rmParamsEnums` */

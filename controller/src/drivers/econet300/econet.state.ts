@@ -21,7 +21,7 @@ const BURN_RATE_KG_H = { min: 0, max: 500 };
 const IS_SUMMER: Record<number, boolean> = { 0: false, 1: true, 2: false };
 
 /** What one read gathered. Optional documents that a module did not give are null. */
-export interface EconetReplies {
+interface EconetReplies {
   system: EconetSystem;
   curr: Fields;
   /** The last `rmCurrentDataParamsEdits`: a slow reply does not take the controls away. */

@@ -10,7 +10,7 @@ export interface ConnectionOptions {
   clock: Clock;
 }
 
-export interface BoilerAddress {
+interface BoilerAddress {
   host: string;
   port: number;
   /** The segments of the path, still percent-encoded. */

@@ -6,12 +6,12 @@ import { BoilerError } from '../boilerError.ts';
 /** Several times the largest reply that either family is known to send. */
 export const MAX_REPLY_BYTES = 512 * 1024;
 
-export interface Reply {
+interface Reply {
   status: number;
   body: Buffer;
 }
 
-export interface LineOptions {
+interface LineOptions {
   host: string;
   port: number;
   /** `user:password`, for Basic authentication. */

@@ -9,7 +9,7 @@ import { startingPlant, type Plant, type SimulatedAlarm } from './simulator.type
 export const SIMULATOR_RANGES = { ch: { min: 35, max: 85 }, dhw: { min: 20, max: 70 } };
 const FINGERPRINT = 'simulator';
 
-export interface SimulatorOptions {
+interface SimulatorOptions {
   clock: Clock;
   /** It has no level sensor, and its feeder counter moves only when told. */
   scripted?: boolean;

@@ -19,7 +19,7 @@ export interface Point {
   y: number;
 }
 
-export interface PlotFacts {
+interface PlotFacts {
   history: History;
   series: Series;
   unit: TempUnit;

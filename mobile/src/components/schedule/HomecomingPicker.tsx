@@ -8,7 +8,7 @@ const USUAL_DAYS_AWAY = [1, 3, 7, 14];
 const MAX_DAYS_AWAY = 180;
 const STEP_MINUTES = 30;
 
-export interface Homecoming {
+interface Homecoming {
   inDays: number;
   minute: number;
 }

@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps, type TextStyle } from 'react-native
 import { useFontScale } from '../../hooks/useFontScale';
 import { colors, typefaces, typeScale } from '../../theme';
 
-export interface Lettering {
+interface Lettering {
   variant?: keyof typeof typeScale;
   weight?: keyof typeof typefaces.words;
   color?: string;

@@ -8,7 +8,7 @@ interface Session {
   envelope: { rcptTo: { address: string }[] };
 }
 
-export interface ReceivedMail {
+interface ReceivedMail {
   to: string[];
   headers: string;
   text: string;
