@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { LiveUpdate } from '@boiler/shared/contract/live';
+import type { Json } from './db/columns.ts';
 
 interface SignalPayloads {
-  toDevice: { deviceId: string; update: LiveUpdate };
+  toDevice: { deviceId: string; frame: Json<LiveUpdate> };
   toUser: { userId: string; update: LiveUpdate };
   /** Closes the live sockets of one phone's sign-in, or of all the user's. */
   signedOut: { userId: string; signInId?: string };

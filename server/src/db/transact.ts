@@ -1,6 +1,7 @@
 import type { LiveUpdate } from '@boiler/shared/contract/live';
 import type { Context } from '../context.ts';
 import type { Signal } from '../signals.ts';
+import { toJson } from './columns.ts';
 import type { Database, Db } from './database.ts';
 import { notifyOtherServers } from './signalChannel.ts';
 
@@ -38,7 +39,8 @@ export async function transact<Result>(
       now: clock.now(),
       hooks,
       signal: (signal) => news.push(signal),
-      tellWatchers: (deviceId, update) => news.push({ type: 'toDevice', deviceId, update }),
+      tellWatchers: (deviceId, update) =>
+        news.push({ type: 'toDevice', deviceId, frame: toJson(update) }),
       tellUser: (userId, update) => news.push({ type: 'toUser', userId, update }),
       afterCommit: (followUp) => followUps.push(followUp),
     });

@@ -1,4 +1,4 @@
-import { LIVE_CLOSE, type LiveUpdate } from '@boiler/shared/contract/live';
+import { LIVE_CLOSE } from '@boiler/shared/contract/live';
 import type { WebSocket } from 'ws';
 import type { Context } from '../context.ts';
 import type { Authenticate } from '../http/http.types.ts';
@@ -16,10 +16,11 @@ export class LiveEndpoint implements SocketEndpoint {
     private readonly authenticate: Authenticate,
   ) {
     const { byUser, byDevice } = this.audience;
-    context.signals.on('toDevice', ({ deviceId, update }) => tell(byDevice.get(deviceId), update));
+    context.signals.on('toDevice', ({ deviceId, frame }) => {
+      for (const watcher of byDevice.get(deviceId)) watcher.tell(frame);
+    });
     context.signals.on('toUser', ({ userId, update }) => {
       for (const watcher of byUser.get(userId)) watcher.follow(update);
-      tell(byUser.get(userId), update);
     });
     context.signals.on('signedOut', ({ userId, signInId }) => {
       for (const watcher of byUser.get(userId)) {
@@ -39,10 +40,4 @@ export class LiveEndpoint implements SocketEndpoint {
     this.watchers.add(watcher);
     socket.on('close', () => this.watchers.delete(watcher));
   }
-}
-
-function tell(watchers: ReadonlySet<Watcher>, update: LiveUpdate): void {
-  if (watchers.size === 0) return;
-  const text = JSON.stringify(update);
-  for (const watcher of watchers) watcher.tell(text);
 }

@@ -73,12 +73,9 @@ it('drops a phone that never reads its socket, and goes on serving the others', 
 
   // 40 MB, which is more than the system's own buffers take.
   const payload = { deviceId: device.id, active: [sampleAlarm({ text: 'x'.repeat(200_000) })] };
+  const frame = JSON.stringify({ type: 'alarms:changed', payload });
   for (let sent = 0; sent < 200; sent++) {
-    server.context.signals.deliver({
-      type: 'toDevice',
-      deviceId: device.id,
-      update: { type: 'alarms:changed', payload },
-    });
+    server.context.signals.deliver({ type: 'toDevice', deviceId: device.id, frame });
   }
   stalled.raw.resume();
   expect(await stalled.closed).toBe(CUT_OFF);

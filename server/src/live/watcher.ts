@@ -47,10 +47,12 @@ export class Watcher {
     if (this.welcomed) sendText(this.socket, text);
   }
 
-  /** Access follows the frames that announce it. */
-  follow({ type, payload }: LiveUpdate): void {
+  /** Passes on news for its user. Access follows the frames that announce it. */
+  follow(update: LiveUpdate): void {
+    const { type, payload } = update;
     if (type === 'device:changed') this.setAccess(payload.id, true);
     if (type === 'device:removed') this.setAccess(payload.deviceId, false);
+    this.send(update);
   }
 
   close(code: number, reason: string): void {

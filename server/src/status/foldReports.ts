@@ -2,6 +2,7 @@ import { MINUTE_MS, toInstant } from '@boiler/shared/clock';
 import type { Report } from '@boiler/shared/contract/link';
 import type { StatusSnapshot } from '@boiler/shared/contract/status';
 import { NO_HINTS, stepHints, type HintMemory } from '@boiler/shared/status/hints';
+import { toJson, type Json } from '../db/columns.ts';
 import { extendTrail, isSameMode, reaches, type ModeTrail } from './modeTrail.ts';
 import { withKey, type StoredKeys } from './storedKeys.ts';
 
@@ -68,12 +69,12 @@ function takeBacklog(status: StatusState, report: Report): boolean {
 
 /**
  * Takes the reports into `status`. Gives the new ones, those that changed the mode, and each live
- * status on the way.
+ * status on the way, as the JSON that is both stored and passed on.
  */
 export function foldReports(status: StatusState, deviceId: string, reports: Report[], now: number) {
   const fresh: Report[] = [];
   const modeChanges: Report[] = [];
-  const snapshots: StatusSnapshot[] = [];
+  const snapshots: Json<StatusSnapshot>[] = [];
   for (const report of reports) {
     const keys = withKey(status.memory.keys, report, now);
     if (!keys) continue;
@@ -84,7 +85,7 @@ export function foldReports(status: StatusState, deviceId: string, reports: Repo
       ? takeBacklog(status, report)
       : takeLive(status, deviceId, report);
     if (changed) modeChanges.push(report);
-    if (status.snapshot && status.snapshot !== before) snapshots.push(status.snapshot);
+    if (status.snapshot && status.snapshot !== before) snapshots.push(toJson(status.snapshot));
   }
   return { fresh, modeChanges, snapshots };
 }

@@ -1,12 +1,22 @@
 import type { Report } from '@boiler/shared/contract/link';
+import type { LiveUpdate } from '@boiler/shared/contract/live';
+import type { StatusSnapshot } from '@boiler/shared/contract/status';
 import { storeAlarms } from '../alarms/alarms.service.ts';
 import type { Context } from '../context.ts';
+import type { Json } from '../db/columns.ts';
 import { GroupCommit, type Outcome } from '../db/groupCommit.ts';
 import { transact, type Work } from '../db/transact.ts';
 import { recordEvents, type NewEvent } from '../events/events.service.ts';
 import type { DeviceReports } from '../hooks.ts';
 import { foldReports } from './foldReports.ts';
-import { holdDevices, loadStatuses, saveStatuses, type DeviceStatus } from './status.queries.ts';
+import {
+  holdDevices,
+  loadStatuses,
+  saveStatuses,
+  statusRowOf,
+  type DeviceStatus,
+} from './status.queries.ts';
+import type { StatusRow } from './status.tables.ts';
 
 /**
  * A server that falls behind catches up by larger batches, in which a device's reports share one
@@ -83,7 +93,7 @@ export class Ingest {
 
   private async write(work: Work, reportsBySource: Map<ReportSource, Report[]>): Promise<void> {
     const batch: DeviceReports[] = [];
-    const changed: DeviceStatus[] = [];
+    const rows: StatusRow[] = [];
     const events: NewEvent[] = [];
 
     for (const [source, reports] of reportsBySource) {
@@ -93,20 +103,23 @@ export class Ingest {
       const { fresh, modeChanges, snapshots } = foldReports(status, device.id, reports, work.now);
       if (fresh.length === 0) continue;
 
-      for (const payload of snapshots) {
-        work.tellWatchers(device.id, { type: 'status:changed', payload });
+      for (const snapshot of snapshots) {
+        work.signal({ type: 'toDevice', deviceId: device.id, frame: statusFrame(snapshot) });
       }
       for (const report of modeChanges) events.push(modeEvent(device.id, report));
-      changed.push(status);
+      rows.push(statusRowOf(status, snapshots.at(-1)));
       batch.push({ device, reports: fresh, before, after: status.snapshot, raisedAlarms: [] });
     }
 
-    await saveStatuses(work, changed);
+    await saveStatuses(work, rows);
     await recordEvents(work, events);
     await storeAlarms(work, batch);
     await work.hooks.reportsStored.run(work, batch);
   }
 }
+
+const statusFrame = (snapshot: Json<StatusSnapshot>) =>
+  `{"type":"status:changed","payload":${snapshot}}` as Json<LiveUpdate>;
 
 const modeEvent = (deviceId: string, { at, state }: Report): NewEvent => ({
   deviceId,

@@ -1,9 +1,11 @@
+import type { StatusSnapshot } from '@boiler/shared/contract/status';
 import { insertRows, isAnyOf, overwriting } from '../db/bulk.ts';
-import { fromJson, toJson } from '../db/columns.ts';
+import { fromJson, toJson, type Json } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import type { Work } from '../db/transact.ts';
 import type { DeviceRow } from '../devices/devices.tables.ts';
 import { emptyStatus, type StatusState } from './foldReports.ts';
+import type { StatusRow } from './status.tables.ts';
 
 export interface DeviceStatus extends StatusState {
   device: DeviceRow;
@@ -54,12 +56,16 @@ export async function loadStatuses({ db, engine }: Work, deviceIds: string[]) {
   return statuses;
 }
 
-export function saveStatuses(work: Work, statuses: DeviceStatus[]): Promise<void> {
-  const rows = statuses.map(({ device, snapshot, memory }) => ({
-    deviceId: device.id,
-    lastSeenAt: memory.live?.at ?? null,
-    snapshot: snapshot && toJson(snapshot),
-    memory: toJson(memory),
-  }));
-  return insertRows(work, 'statuses', rows, OVERWRITE_STATUS);
-}
+/** `written` is the snapshot as JSON, where the caller has that already. */
+export const statusRowOf = (
+  { device, snapshot, memory }: DeviceStatus,
+  written: Json<StatusSnapshot> | undefined,
+): StatusRow => ({
+  deviceId: device.id,
+  lastSeenAt: memory.live?.at ?? null,
+  snapshot: written ?? (snapshot && toJson(snapshot)),
+  memory: toJson(memory),
+});
+
+export const saveStatuses = (work: Work, rows: StatusRow[]) =>
+  insertRows(work, 'statuses', rows, OVERWRITE_STATUS);
