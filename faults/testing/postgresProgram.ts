@@ -57,12 +57,23 @@ export class PostgresProgram extends Program {
 
   /** SIGKILL takes its workers too, in the middle of whatever they write. */
   override async kill(signal: NodeJS.Signals = 'SIGKILL'): Promise<void> {
-    if (signal === 'SIGKILL') {
-      // Stopped, it neither starts a worker nor reaps one, so the list stays true.
-      this.child.kill('SIGSTOP');
-      const workers = outputOf('pgrep', '-P', String(this.child.pid)).split('\n');
-      for (const pid of workers) process.kill(Number(pid), signal);
-    }
+    if (signal === 'SIGKILL') this.signalWorkers(signal);
     await super.kill(signal);
+  }
+
+  /** Its connections stay open and new ones are taken, and nothing answers. */
+  async whileFrozen(task: () => Promise<unknown>): Promise<void> {
+    this.signalWorkers('SIGSTOP');
+    await task().finally(() => {
+      this.signalWorkers('SIGCONT');
+      this.child.kill('SIGCONT');
+    });
+  }
+
+  private signalWorkers(signal: NodeJS.Signals): void {
+    // Stopped, it neither starts a worker nor reaps one, so the list stays true.
+    this.child.kill('SIGSTOP');
+    const workers = outputOf('pgrep', '-P', String(this.child.pid)).split('\n');
+    for (const pid of workers) process.kill(Number(pid), signal);
   }
 }

@@ -13,5 +13,7 @@ globalThis.Date = new Proxy(RealDate, {
 process.on('message', (message: { skewMs?: number }) => (skewMs = message.skewMs ?? skewMs));
 // A harness that is itself killed leaves nothing running.
 process.on('disconnect', () => process.exit());
+// Listening to the harness must not keep a program that was asked to stop from ending.
+process.once('SIGTERM', () => process.channel?.unref());
 // The file size limit that stands for a full disk comes with a signal, which a full disk does not.
 process.on('SIGXFSZ', () => {});

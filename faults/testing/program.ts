@@ -23,6 +23,10 @@ export abstract class Program {
     return this.child.exitCode === null && this.child.signalCode === null;
   }
 
+  get exitCode(): number | null {
+    return this.child.exitCode;
+  }
+
   abstract start(): Promise<void>;
 
   async kill(signal: NodeJS.Signals = 'SIGKILL'): Promise<void> {

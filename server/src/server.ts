@@ -4,7 +4,7 @@ import { LIVE_PATH } from '@boiler/shared/contract/live';
 import { registerAccounts, type Accounts } from './accounts/accounts.ts';
 import { findCaller } from './accounts/signIns.service.ts';
 import type { Context } from './context.ts';
-import { openDatabase, type Database, type DatabaseLocation } from './db/database.ts';
+import { openDatabase, withDatabase, type Database, type DatabaseLocation } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
 import { registerFeatures } from './features.ts';
 import { Hooks } from './hooks.ts';
@@ -124,9 +124,10 @@ async function start(options: ServerOptions, atClose: AtClose) {
   const listener = await Listener.open(host, port);
   atClose(() => listener.close());
 
+  const backUpFirst = () => backUp(options, clock.now(), { label: 'before-upgrade' });
+  await withDatabase(options, (database) => migrate(database, backUpFirst));
   const database = await openDatabase(options);
   atClose(() => database.db.destroy());
-  await migrate(database, () => backUp(options, clock.now(), { label: 'before-upgrade' }));
 
   const context = await createContext({ ...options, clock }, database, listener.url);
   atClose(() => context.jobs.stop());

@@ -50,6 +50,8 @@ export async function migrate(
   );
   const provider = { getMigrations: () => Promise.resolve(Object.fromEntries(steps)) };
   const { error } = await new Migrator({ db: database.db, provider }).migrateToLatest();
-  if (error)
-    throw new Error('The database could not be upgraded, and is unchanged.', { cause: error });
+  if (error) {
+    const message = `The database could not be upgraded, and is unchanged: ${(error as Error).message}`;
+    throw new Error(message, { cause: error });
+  }
 }

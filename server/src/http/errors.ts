@@ -1,6 +1,7 @@
 import { ERROR_STATUS, type ErrorBody } from '@boiler/shared/contract/error';
 import { MAX_MESSAGE_BYTES } from '@boiler/shared/contract/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { outageIn } from '../db/outage.ts';
 import { ApiError } from './apiError.ts';
 
 function describeInvalid({ validation = [], validationContext }: FastifyError): string {
@@ -12,6 +13,8 @@ function describeInvalid({ validation = [], validationContext }: FastifyError): 
 function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (error.validation) return new ApiError('invalid', describeInvalid(error));
+  const outage = outageIn(error);
+  if (outage) return new ApiError('unavailable', outage);
 
   const { statusCode = 500, message } = error;
   if (statusCode === 413) {
@@ -27,7 +30,7 @@ function toApiError(error: FastifyError): ApiError {
 /** What to tell the caller. A failure that is not theirs is logged. */
 export function explainError(error: FastifyError, request: FastifyRequest): ApiError {
   const explained = toApiError(error);
-  if (explained.code === 'internal') {
+  if (explained.code === 'internal' || outageIn(error)) {
     request.log.error({ err: error, req: request }, 'A request failed');
   }
   return explained;
