@@ -1,9 +1,10 @@
 import { systemClock } from '@boiler/shared/clock';
 import { hashPassword } from 'better-auth/crypto';
-import { openDatabase, type DatabaseLocation } from '../db/database.ts';
+import { withDatabase, type DatabaseLocation } from '../db/database.ts';
 import { migrate } from '../db/migrate.ts';
 import { transact, type Work } from '../db/transact.ts';
 import { Hooks } from '../hooks.ts';
+import { requireData } from '../operations/existingData.ts';
 import { Signals } from '../signals.ts';
 import { createAccount, replacePassword } from './accounts.service.ts';
 import { userByEmail } from './users.queries.ts';
@@ -18,16 +19,12 @@ interface Credentials {
 const refuseUpgrade = () =>
   Promise.reject(new Error('The database is from an older version. Start the server once first.'));
 
-async function transactAt(location: DatabaseLocation, task: (work: Work) => Promise<void>) {
-  const database = await openDatabase(location);
-  try {
+const transactAt = (location: DatabaseLocation, task: (work: Work) => Promise<void>) =>
+  withDatabase(location, async (database) => {
     await migrate(database, refuseUpgrade);
     const surroundings = { clock: systemClock, hooks: new Hooks(), signals: new Signals() };
     await transact({ ...database, ...surroundings }, task);
-  } finally {
-    await database.db.destroy();
-  }
-}
+  });
 
 export async function addUser(
   location: DatabaseLocation,
@@ -44,6 +41,7 @@ export async function resetUserPassword(
   location: DatabaseLocation,
   { email, password }: Credentials,
 ) {
+  await requireData(location);
   const passwordHash = await hashPassword(password);
   await transactAt(location, async (work) => {
     const user = await userByEmail(work.db, email);

@@ -25,9 +25,9 @@ describe('a backup', () => {
   });
 
   it('is refused where there is no data', async () => {
-    const { dataDir } = await freshLocation();
-    await expect(backUp({ dataDir }, 0)).rejects.toThrow('There is no database');
-    expect(readdirSync(dataDir)).toEqual([]);
+    const location = await freshLocation();
+    await expect(backUp(location, 0)).rejects.toThrow(/is no database|holds no data/);
+    expect(readdirSync(location.dataDir)).toEqual([]);
   });
 });
 
@@ -64,6 +64,8 @@ describe('a restore', () => {
     writeFileSync(fileNamed('foreign'), 'A shopping list');
     const short = await backUpNow(server, fileNamed('short'));
     truncateSync(short, statSync(short).size - 5000);
+    const clipped = await backUpNow(server, fileNamed('clipped'));
+    truncateSync(clipped, statSync(clipped).size - 100);
     await sql`insert into kysely_migration values ('999-later', '2099')`.execute(db);
     await backUpNow(server, fileNamed('newer'));
     await sql`delete from kysely_migration where name = '999-later'`.execute(db);
@@ -73,6 +75,8 @@ describe('a restore', () => {
         missing: /no file/,
         foreign: /not a (SQLite|PostgreSQL) backup/,
         short: /damaged|pg_restore failed/,
+        clipped: /damaged|pg_restore failed/,
+        '.': /is a folder/,
         newer: /newer version/,
       })) {
         await expect(restore(server.options, fileNamed(name), 0)).rejects.toThrow(cause);

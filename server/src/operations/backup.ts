@@ -2,10 +2,11 @@ import { existsSync, statSync } from 'node:fs';
 import { mkdir, mkdtemp, open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { toInstant } from '@boiler/shared/clock';
-import { sqliteFileIn, type DatabaseLocation } from '../db/database.ts';
+import type { DatabaseLocation } from '../db/database.ts';
 import { MIGRATIONS } from '../db/migrations.ts';
 import type { Tables } from '../db/tables.ts';
 import type { BackupEngine } from './backup.types.ts';
+import { requireData } from './existingData.ts';
 import { writeWhole } from './wholeFile.ts';
 
 /** A backup may hold tokens that were revoked since, so none of them comes back. */
@@ -37,9 +38,7 @@ export async function backUp(
   now: number,
   { to = `${backupFolderIn(location.dataDir)}/`, label = 'backup' } = {},
 ): Promise<string> {
-  if (!location.databaseUrl && !existsSync(sqliteFileIn(location.dataDir))) {
-    throw new Error(`There is no database in ${location.dataDir}. Check --data-dir.`);
-  }
+  await requireData(location);
   const engine = await engineFor(location);
   const file = isFolder(to) ? join(to, fileName(label, now, engine)) : to;
   if (existsSync(file)) throw new Error(`${file} exists already. Choose another name.`);
@@ -48,6 +47,7 @@ export async function backUp(
 }
 
 async function checkKind(backup: string, { name, signature }: BackupEngine): Promise<void> {
+  if (isFolder(backup)) throw new Error(`${backup} is a folder. Name one of the backups in it.`);
   if (!statSync(backup, { throwIfNoEntry: false })?.isFile()) {
     throw new Error(`There is no file ${backup}.`);
   }
@@ -57,8 +57,8 @@ async function checkKind(backup: string, { name, signature }: BackupEngine): Pro
     .finally(() => handle.close());
   if (buffer.toString() === signature) return;
   throw new Error(
-    `${backup} is not a ${name} backup. A backup goes back into the kind of database that it ` +
-      'came from: PostgreSQL with DATABASE_URL, and SQLite without.',
+    `${backup} is not a ${name} backup. Unpack it if it is compressed. A backup goes back into ` +
+      'the kind of database that it came from: PostgreSQL with DATABASE_URL, and SQLite without.',
   );
 }
 

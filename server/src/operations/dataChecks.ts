@@ -2,10 +2,17 @@ import { constants, existsSync } from 'node:fs';
 import { access, readdir, stat, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { DAY_MS, toInstant } from '@boiler/shared/clock';
-import { openDatabase, sqliteFileIn, type DatabaseLocation } from '../db/database.ts';
+import { sql } from 'kysely';
+import {
+  sqliteFileIn,
+  withDatabase,
+  type Database,
+  type DatabaseLocation,
+} from '../db/database.ts';
 import { schemaStateOf } from '../db/migrate.ts';
 import { backupFolderIn } from './backup.ts';
 import { fail, fine, warn, type Check, type Finding } from './check.ts';
+import { hasData } from './existingData.ts';
 import { runTool } from './postgresBackup.ts';
 import { damageIn } from './sqliteBackup.ts';
 
@@ -41,19 +48,22 @@ async function checkSpace(dataDir: string): Promise<Finding> {
   return verdict(text, 'Make room. On a full disk no reading or command can be stored.');
 }
 
+async function isReadOnly({ db }: Database): Promise<boolean> {
+  const query = sql`select 1 where current_setting('transaction_read_only')::boolean`;
+  return (await query.execute(db)).rows.length > 0;
+}
+
 async function checkDatabase(location: DatabaseLocation): Promise<Finding> {
   const none = warn('there is none yet', 'boiler-monitor serve makes it. A gateway needs none.');
+  if (!(await hasData(location))) return none;
   if (!location.databaseUrl) {
-    const file = sqliteFileIn(location.dataDir);
-    if (!existsSync(file)) return none;
-    const damage = damageIn(file);
+    const damage = damageIn(sqliteFileIn(location.dataDir));
     if (damage) return fail(`damaged (${damage})`, RESTORE);
+  } else if (await withDatabase(location, isReadOnly)) {
+    return fail('read-only', 'Check that DATABASE_URL names the primary, and that it has room.');
   }
 
-  const database = await openDatabase(location);
-  const { applied, pending, unknown } = await schemaStateOf(database).finally(() =>
-    database.db.destroy(),
-  );
+  const { applied, pending, unknown } = await withDatabase(location, schemaStateOf);
   if (unknown.length > 0) {
     return fail('from a newer version', 'Run that version, or restore a backup from before it.');
   }

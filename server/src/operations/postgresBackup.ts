@@ -1,8 +1,9 @@
 import { execFile } from 'node:child_process';
 import { join } from 'node:path';
+import { unescape } from 'node:querystring';
 import { promisify } from 'node:util';
 import { DEFAULT_MIGRATION_TABLE, sql } from 'kysely';
-import { openDatabase, type DatabaseLocation } from '../db/database.ts';
+import { withDatabase, type Database, type DatabaseLocation } from '../db/database.ts';
 import { APPLICATION_NAME } from '../db/postgres.ts';
 import { SERVER_RUNNING, type BackupEngine } from './backup.types.ts';
 import { writeWhole } from './wholeFile.ts';
@@ -26,9 +27,13 @@ export async function runTool(tool: string, args: string[], env = {}): Promise<s
 /** Every user of a computer can list its command lines, so the password goes in the environment. */
 function runOn({ databaseUrl = '' }: DatabaseLocation, tool: string, args: string[]) {
   const url = new URL(databaseUrl);
-  const password = url.searchParams.get('password') ?? decodeURIComponent(url.password);
+  const password = url.searchParams.get('password') ?? unescape(url.password);
   url.password = '';
-  if (url.searchParams.has('password')) url.searchParams.delete('password');
+  for (const name of ['password', 'uselibpqcompat']) {
+    if (url.searchParams.has(name)) url.searchParams.delete(name);
+  }
+  // Like `uselibpqcompat`, this is a word that `pg` knows and these programs refuse.
+  url.search = url.search.replace('sslmode=no-verify', 'sslmode=require');
   const connection = ['--no-password', `--dbname=${url.href}`];
   return runTool(tool, [...connection, ...args], password ? { PGPASSWORD: password } : {});
 }
@@ -43,26 +48,21 @@ async function migrationsIn(backup: string): Promise<string[]> {
   return (await runTool('pg_restore', args)).match(/^[^\t\n]+(?=\t)/gm) ?? [];
 }
 
-async function tablesToReplace(location: DatabaseLocation): Promise<string[]> {
-  const { db } = await openDatabase(location);
-  try {
-    const servers = await sql`
+async function tablesToReplace({ db }: Database): Promise<string[]> {
+  const servers = await sql`
       select 1 from pg_stat_activity
       where datname = current_database() and application_name = ${APPLICATION_NAME}
         and pid <> pg_backend_pid()`.execute(db);
-    if (servers.rows.length > 0) throw new Error(SERVER_RUNNING);
+  if (servers.rows.length > 0) throw new Error(SERVER_RUNNING);
 
-    const { rows } = await sql<{ name: string }>`
+  const { rows } = await sql<{ name: string }>`
       select quote_ident(tablename) as name from pg_tables
       where schemaname = current_schema()`.execute(db);
-    const tables = rows.map(({ name }) => name);
-    if (tables.length > 0 && !tables.includes(DEFAULT_MIGRATION_TABLE)) {
-      throw new Error('That database holds another program’s tables. Restore into an empty one.');
-    }
-    return tables;
-  } finally {
-    await db.destroy();
+  const tables = rows.map(({ name }) => name);
+  if (tables.length > 0 && !tables.includes(DEFAULT_MIGRATION_TABLE)) {
+    throw new Error('That database holds another program’s tables. Restore into an empty one.');
   }
+  return tables;
 }
 
 export const postgresBackup: BackupEngine = {
@@ -76,7 +76,7 @@ export const postgresBackup: BackupEngine = {
     await runTool('pg_restore', [`--file=${script}`, ...WITHOUT_ROLES, backup]);
     checkMigrations(await migrationsIn(backup));
 
-    const tables = await tablesToReplace(location);
+    const tables = await withDatabase(location, tablesToReplace);
     const kept = tables.length > 0;
     if (kept) await writeWhole(keepAs, (partial) => dump(location, partial));
 

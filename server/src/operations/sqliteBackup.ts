@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { chmod, mkdir, rename } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
@@ -29,7 +29,10 @@ function copy(from: string, to: string): Promise<void> {
 export function damageIn(file: string): string | null {
   try {
     const verdict = using(reading(file), (database) =>
-      String(database.pragma('quick_check(1)', { simple: true })),
+      // SQLite reads the missing end of a last page as zeros, which can pass for data.
+      statSync(file).size % Number(database.pragma('page_size', { simple: true })) > 0
+        ? 'its end is missing'
+        : String(database.pragma('integrity_check(1)', { simple: true })),
     );
     return verdict === 'ok' ? null : verdict.replaceAll('\n', ' ');
   } catch (error) {
