@@ -14,6 +14,7 @@ import { reconnectDelayMs } from '@boiler/shared/rules/backoff';
 import { WebSocket } from 'ws';
 import { messageOf, type ControllerContext } from '../context.ts';
 import type { Radio } from '../wifi/radio.types.ts';
+import { describeLinkError } from './linkError.ts';
 
 /** A stalled connection must not hold up a stop. */
 const GOODBYE_MS = 2000;
@@ -105,11 +106,7 @@ export class Link {
       whileCurrent(() => void this.ask({ type: 'link:hello', payload: this.handlers.hello() })),
     );
     socket.on('message', (data: Buffer) => whileCurrent(() => this.receive(data)));
-    socket.on('error', (error: NodeJS.ErrnoException) =>
-      whileCurrent(() =>
-        this.retry(`The server cannot be reached (${error.code ?? error.message}).`),
-      ),
-    );
+    socket.on('error', (error) => whileCurrent(() => this.retry(describeLinkError(error))));
     socket.on('close', (code) =>
       whileCurrent(() => this.retry(CLOSE_REASONS[code] ?? 'The connection ended.')),
     );
