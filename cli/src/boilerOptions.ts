@@ -10,9 +10,12 @@ export interface BoilerOptions {
 
 const DRIVER_NAMES = Object.keys(REAL_DRIVERS);
 
-/** The maker writes ecoNET300. */
+/** The makers write ecoNET300 and ÖkoFEN. */
 function parseDriverName(text: string): string {
-  const name = text.trim().toLowerCase();
+  const name = text
+    .trim()
+    .toLowerCase()
+    .replace(/^(ö|o)ko/, 'oeko');
   if (DRIVER_NAMES.includes(name)) return name;
   throw new InvalidArgumentError(`Choose ${DRIVER_NAMES.join(' or ')}.`);
 }

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { statSync } from 'node:fs';
+import { readdirSync, statSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import {
@@ -19,7 +19,7 @@ async function start(args: string[], env = {}) {
   const DATA_DIR = temporaryFolder();
   const process = launch(args, { DATA_DIR, PORT: '0', ...env });
   const url = await eventually(() => READY.exec(process.printed.stdout)![1]!);
-  return { ...process, DATA_DIR, anyone: new TestClient({ url }) };
+  return { ...process, DATA_DIR, url, anyone: new TestClient({ url }) };
 }
 
 test('serve has nothing of the stand-in, keeps its folder private, and stops in order', async () => {
@@ -33,6 +33,24 @@ test('serve has nothing of the stand-in, keeps its folder private, and stops in 
   }
   expect((await anyone.get(STAND_IN_PATHS.page)).status).toBe(404);
   expect(await stop()).toMatchObject({ exitCode: 0, stderr: '' });
+});
+
+test('a second server on one SQLite folder is refused, and a closed terminal frees it', async () => {
+  const { stop, DATA_DIR } = await start(['serve']);
+  const second = await launch(['serve'], { DATA_DIR, PORT: '0' }).ended;
+  expect(second).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('Stop it first') });
+
+  expect(await stop('SIGHUP')).toMatchObject({ exitCode: 0 });
+  await start(['serve'], { DATA_DIR });
+});
+
+test('settings saved on Windows, some of them blank, mean what they say', async () => {
+  const folder = temporaryFolder();
+  const settings = { DATA_DIR: folder, HOST: '127.0.0.1', METRICS_TOKEN: 'secret', PUBLIC_URL: '' };
+  const saved = Object.entries(settings).map(([name, value]) => [name, `${value}\r`]);
+  const { url } = await start(['serve'], Object.fromEntries(saved));
+  expect((await new TestClient({ url }, 'secret').get('/metrics')).status).toBe(200);
+  expect(readdirSync(folder)).toEqual(['server']);
 });
 
 test('demo prints its address, serial and code, and serves its page', async () => {

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
+import { tidyEnvironment } from './environment.ts';
 import { describeFailure } from './failure.ts';
 import { backupVerb } from './verbs/backup.verb.ts';
 import { demoVerb } from './verbs/demo.verb.ts';
@@ -15,7 +16,6 @@ import { userVerb } from './verbs/user.verb.ts';
 const program = new Command('boiler-monitor')
   .description(manifest.description)
   .version(manifest.version)
-  .showHelpAfterError('Add --help to see what it takes.')
   .addCommand(demoVerb)
   .addCommand(serveVerb)
   .addCommand(gatewayVerb)
@@ -26,6 +26,13 @@ const program = new Command('boiler-monitor')
   .addCommand(backupVerb)
   .addCommand(restoreVerb);
 
+function pointToHelp(command: Command): void {
+  command.showHelpAfterError('Add --help to see its flags and their variables.');
+  command.commands.forEach(pointToHelp);
+}
+
+pointToHelp(program);
+tidyEnvironment(process.env);
 try {
   await program.parseAsync();
 } catch (error) {

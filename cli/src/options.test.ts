@@ -1,3 +1,5 @@
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import { Command } from 'commander';
 import { expect, test } from 'vitest';
 import { driverOption } from './boilerOptions.ts';
@@ -14,6 +16,14 @@ const parse = (...args: string[]) =>
 test.each([
   [['--public-url', ' https://boiler.example.com/ '], { publicUrl: 'https://boiler.example.com' }],
   [['--driver', 'ecoNET300'], { driver: 'econet300' }],
+  [['--driver', 'ÖkoFEN'], { driver: 'oekofen' }],
+  [['--log-level', 'WARN'], { logLevel: 'warn' }],
+  [['--host', '[::1]'], { host: '::1' }],
+  [['--data-dir=~/my boiler'], { dataDir: join(homedir(), 'my boiler') }],
+  [['--trust-proxy', '127.0.0.1 ::1'], { trustProxy: '127.0.0.1,::1' }],
+  [['--mail-from', 'My Boiler <boiler@localhost>'], { mailFrom: 'boiler@localhost' }],
+  [['--database-url', ' Postgres://h/Db?user=a@b'], { databaseUrl: 'postgres://h/Db?user=a@b' }],
+  [['--smtp-url', 'smtp://a@b.c:p%23ss@h/'], { smtpUrl: 'smtp://a@b.c:p%23ss@h/' }],
   [['--open-sign-up'], { openSignUp: true }],
   [['--open-sign-up', 'false'], { openSignUp: false }],
 ])('%j gives %j', (args, options) => {
@@ -27,6 +37,13 @@ test.each([
   ['--host', '', 'cannot be empty'],
   ['--data-dir', ' ', 'cannot be empty'],
   ['--public-url', 'boiler.example.com:8480', 'Write it like'],
+  ['--host', '127.0.0.1:8480', 'the port in --port'],
+  ['--public-url', 'https://example.com/boiler', 'cannot live under a path'],
+  ['--trust-proxy', 'true', 'List addresses'],
+  ['--mail-from', 'Boiler', 'Write it like'],
+  ['--smtp-url', 'mail.example.com:465', 'SMTP_URL must look like'],
+  ['--smtp-url', 'smtps://owner:12#secret@localhost', /^(?!.*secret).*# as %23/],
+  ['--database-url', 'postgres://owner:a/secret@localhost/boiler', /^(?!.*secret).*\/ as %2F/],
   ['--database-url', 'mysql://owner:secret@localhost/boiler', /^(?!.*secret).*must look like/],
 ])('%s %j is refused', (flag, value, message) => {
   expect(() => parse(flag, value)).toThrow(message);

@@ -1,4 +1,5 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync } from 'node:fs';
+import { isIPv6 } from 'node:net';
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { InvalidArgumentError, Option } from 'commander';
@@ -17,11 +18,45 @@ function parseFilled(text: string): string {
   return text;
 }
 
-/** `pg` would take anything else as "use the defaults". Commander's own error would show the password. */
-function parseDatabaseUrl(text: string): string {
-  if (text === '' || /^postgres(ql)?:\/\/./.test(text)) return text;
-  throw new Error('The database’s address must look like postgres://user:password@host/database.');
+function parseHost(text: string): string {
+  const host = parseFilled(text)
+    .trim()
+    .replace(/^\[(.+)\]$/, '$1');
+  if (isIPv6(host) || !/[:/]/.test(host)) return host;
+  throw new InvalidArgumentError(
+    'Give the address alone, such as 127.0.0.1, and the port in --port.',
+  );
 }
+
+/** Only a shell knows `~`, and none reads a file of settings. */
+function parseFolder(text: string): string {
+  const isInHome = /^~($|[\\/])/.test(text) && !existsSync(text);
+  return isInHome ? join(homedir(), text.slice(1)) : resolve(parseFilled(text));
+}
+
+/** One of `/?#` ends the host, so a password that has one would be taken for a host and a path. */
+const LOGIN_CUT_SHORT = /\/\/[^/?#]*[/?#][^=]*@/;
+
+/** Its errors are plain ones, because Commander's own would show the password. */
+const parseAddressWithLogin = (name: string, scheme: RegExp, example: string) => (text: string) => {
+  const address = text.trim().replace(/^\w+:/, (typed) => typed.toLowerCase());
+  if (address !== '' && !scheme.test(address))
+    throw new Error(`${name} must look like ${example}.`);
+  if (!LOGIN_CUT_SHORT.test(address)) return address;
+  throw new Error(`In the password in ${name}, write / as %2F, ? as %3F, # as %23 and % as %25.`);
+};
+
+/** `pg` would take anything else as "use the defaults". */
+const parseDatabaseUrl = parseAddressWithLogin(
+  'DATABASE_URL',
+  /^postgres(ql)?:\/\/./,
+  'postgres://user:password@host/database',
+);
+const parseSmtpUrl = parseAddressWithLogin(
+  'SMTP_URL',
+  /^smtps?:\/\/./,
+  'smtps://user:password@host:port',
+);
 
 /** For a switch that is also a variable, where merely being set must not mean yes. */
 export function parseYesOrNo(text: string): boolean {
@@ -37,6 +72,14 @@ export function parseWebAddress(text: string): string {
   throw new InvalidArgumentError('Write it like https://boiler.example.com.');
 }
 
+function parsePublicUrl(text: string): string {
+  const address = parseWebAddress(text);
+  if (address === new URL(address).origin) return address;
+  throw new InvalidArgumentError(
+    'The app cannot live under a path. Give it a host name of its own.',
+  );
+}
+
 export const portOption = () =>
   new Option('--port <number>', 'port to listen on; 0 picks a free one')
     .env('PORT')
@@ -46,19 +89,19 @@ export const portOption = () =>
 export const hostOption = () =>
   new Option('--host <address>', 'address to listen on')
     .env('HOST')
-    .argParser(parseFilled)
+    .argParser(parseHost)
     .default('127.0.0.1');
 
 export const dataDirOption = () =>
   new Option('--data-dir <folder>', 'where data is kept')
     .env('DATA_DIR')
-    .argParser((text) => resolve(parseFilled(text)))
+    .argParser(parseFolder)
     .default(join(homedir(), '.boiler-monitor'), '~/.boiler-monitor');
 
 export const publicUrlOption = () =>
   new Option('--public-url <url>', 'the address at which phones reach the server')
     .env('PUBLIC_URL')
-    .argParser(parseWebAddress);
+    .argParser(parsePublicUrl);
 
 export const databaseUrlOption = () =>
   new Option('--database-url <url>', 'a PostgreSQL database to use in place of SQLite')
@@ -66,18 +109,6 @@ export const databaseUrlOption = () =>
     .argParser(parseDatabaseUrl);
 
 export const smtpUrlOption = () =>
-  new Option('--smtp-url <url>', 'the mail server for invitations, resets and alarms').env(
-    'SMTP_URL',
-  );
-
-/** Each part has a folder of its own, so that a demo never touches a real server's data. */
-export type Part = 'server' | 'gateway' | 'demo';
-
-export const folderOf = (dataDir: string, part: Part) => join(dataDir, part);
-
-/** Only its owner may read it: it holds secrets. */
-export function makeFolder(dataDir: string, part: Part): string {
-  const folder = folderOf(dataDir, part);
-  mkdirSync(folder, { recursive: true, mode: 0o700 });
-  return folder;
-}
+  new Option('--smtp-url <url>', 'the mail server for invitations, resets and alarms')
+    .env('SMTP_URL')
+    .argParser(parseSmtpUrl);

@@ -19,6 +19,8 @@ export async function readPassword(): Promise<string> {
     const line = await lines.next();
     if (terminal) process.stderr.write('\n');
     if (line.done) throw new Error('No password was given. Type it, or pipe it in.');
+    // What could not be decoded would become a password that nobody can type.
+    if (/[\uFFFD\0]/.test(line.value)) throw new Error('Give the password as UTF-8 text.');
     // Windows editors begin a file with a byte order mark, which nobody could type at sign-in.
     return line.value.replace(/^\uFEFF/, '');
   }

@@ -2,11 +2,12 @@ import { fileURLToPath } from 'node:url';
 import type { RunningServer } from '@boiler/server/server';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import { z } from 'zod';
+import { makeFolder } from './dataFolder.ts';
+import { lockFolder } from './folderLock.ts';
 import {
   databaseUrlOption,
   dataDirOption,
   hostOption,
-  makeFolder,
   parseYesOrNo,
   portOption,
   publicUrlOption,
@@ -36,7 +37,22 @@ const networksSchema = z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6
 function parseNetworks(text: string): string[] {
   const networks = text.split(/[\s,]+/).filter(Boolean);
   if (networksSchema.safeParse(networks).success) return networks;
-  throw new InvalidArgumentError('List addresses or ranges, such as 192.168.1.20,10.0.0.0/24.');
+  throw new InvalidArgumentError('List addresses or ranges, such as 127.0.0.1,10.0.0.0/24.');
+}
+
+/** A mail program copies an address as `Name <address>`. */
+function parseSender(text: string): string {
+  const [, address] = /^(?:.*<)?([^\s<>]+@[^\s<>]+)>?$/.exec(text.trim()) ?? [];
+  if (address) return address;
+  throw new InvalidArgumentError('Write it like boiler@example.com.');
+}
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error'];
+
+function parseLogLevel(text: string): string {
+  const level = text.trim().toLowerCase();
+  if (LOG_LEVELS.includes(level)) return level;
+  throw new InvalidArgumentError(`Choose one of ${LOG_LEVELS.join(', ')}.`);
 }
 
 /** The options of every verb that runs a real server. */
@@ -48,7 +64,11 @@ export const withServerOptions = (verb: Command) =>
     .addOption(publicUrlOption())
     .addOption(databaseUrlOption())
     .addOption(smtpUrlOption())
-    .addOption(new Option('--mail-from <address>', 'the sender of its mail').env('MAIL_FROM'))
+    .addOption(
+      new Option('--mail-from <address>', 'the sender of its mail')
+        .env('MAIL_FROM')
+        .argParser(parseSender),
+    )
     .addOption(
       new Option('--open-sign-up [yes|no]', 'let anyone make an account, invited or not')
         .env('OPEN_SIGN_UP')
@@ -64,7 +84,9 @@ export const withServerOptions = (verb: Command) =>
       new Option(
         '--trust-proxy <addresses>',
         'the proxies whose X-Forwarded-For is believed, such as 127.0.0.1',
-      ).env('TRUST_PROXY'),
+      )
+        .env('TRUST_PROXY')
+        .argParser((text) => parseNetworks(text).join()),
     )
     .addOption(
       new Option('--metrics-token <secret>', 'serve /metrics to whoever sends this').env(
@@ -74,13 +96,18 @@ export const withServerOptions = (verb: Command) =>
     .addOption(
       new Option('--log-level <level>', 'the least that the server logs')
         .env('LOG_LEVEL')
-        .choices(['debug', 'info', 'warn', 'error'])
+        .choices(LOG_LEVELS)
+        .argParser(parseLogLevel)
         .default('info'),
     );
 
 export async function startRealServer(flags: ServerFlags): Promise<RunningServer> {
   const { startServer } = await import('@boiler/server/server');
-  return startServer({ ...flags, dataDir: makeFolder(flags.dataDir, 'server'), webRoot: WEB_ROOT });
+  const dataDir = makeFolder(flags.dataDir, 'server');
+  // Two servers on one SQLite file would not hear of each other's commands and readings.
+  const unlock = flags.databaseUrl ? undefined : lockFolder(dataDir);
+  const server = await startServer({ ...flags, dataDir, webRoot: WEB_ROOT });
+  return { ...server, close: () => server.close().finally(unlock) };
 }
 
 export function describeServer({ url, setUpLink }: RunningServer): string {

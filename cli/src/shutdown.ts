@@ -1,7 +1,8 @@
 /** Time for a slow boiler to take its base setpoints back, and within systemd's 90 s. */
 const STOP_DEADLINE_MS = 75_000;
 
-const SIGNALS = ['SIGINT', 'SIGTERM'] as const;
+/** A terminal that is closed sends SIGHUP. */
+const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 /** npm passes on the Ctrl-C that its child got too, so one key press can arrive twice. */
 const ECHO_MS = 1000;
 

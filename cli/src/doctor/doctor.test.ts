@@ -13,7 +13,7 @@ import { openMailbox } from '@boiler/server/mail/testing/mailbox';
 import { backUp } from '@boiler/server/operations/backup';
 import { TestServer } from '@boiler/server/testing/testServer';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { makeFolder } from '../options.ts';
+import { makeFolder } from '../dataFolder.ts';
 import { examine, type DoctorFlags } from './doctor.ts';
 
 function installation() {

@@ -7,7 +7,7 @@ import { systemClock } from '@boiler/shared/clock';
 import manifest from '../../../package.json' with { type: 'json' };
 import { openBoiler, type BoilerOptions } from '../boilerOptions.ts';
 import { describeFailure } from '../failure.ts';
-import { folderOf } from '../options.ts';
+import { folderOf } from '../dataFolder.ts';
 import type { ServerFlags } from '../serving.ts';
 
 export type DoctorFlags = ServerFlags & Partial<BoilerOptions>;

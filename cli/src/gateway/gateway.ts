@@ -4,7 +4,7 @@ import { Controller } from '@boiler/controller/controller';
 import { systemClock } from '@boiler/shared/clock';
 import { openBoiler } from '../boilerOptions.ts';
 import { lockFolder } from '../folderLock.ts';
-import { makeFolder } from '../options.ts';
+import { makeFolder } from '../dataFolder.ts';
 import type { GatewayFlags } from './gatewayOptions.ts';
 import { narrate } from './narration.ts';
 import { isSystemClockSet } from './systemClock.ts';

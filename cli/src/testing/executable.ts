@@ -16,5 +16,6 @@ export function launch(args: string[], env: Record<string, string>) {
   child.stdout.setEncoding('utf8').on('data', (text) => (printed.stdout += text));
   child.stderr.setEncoding('utf8').on('data', (text) => (printed.stderr += text));
   const ended = once(child, 'close').then(([exitCode]) => ({ exitCode, ...printed }));
-  return { stdin: child.stdin, printed, ended, stop: () => (child.kill(), ended) };
+  const stop = (signal?: NodeJS.Signals) => (child.kill(signal), ended);
+  return { stdin: child.stdin, printed, ended, stop };
 }

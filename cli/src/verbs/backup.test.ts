@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { chownSync, readdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
 import { freshLocation } from '@boiler/server/testing/testDatabase';
 import { startHousehold, TestServer } from '@boiler/server/testing/testServer';
 import { SECOND_MS } from '@boiler/shared/clock';
 import { expect, it } from 'vitest';
-import { makeFolder } from '../options.ts';
+import { makeFolder } from '../dataFolder.ts';
 import { launch } from '../testing/executable.ts';
 
 async function installation() {
@@ -51,3 +53,19 @@ it('restores a backup that was taken under load whole, on another machine', asyn
   expect((await read('pellets')).consumedTodayKg).toBe(reports / 10);
   expect((await read('events?kind=refill'))[0].at).toBe(refills[0].at);
 });
+
+it.runIf(process.geteuid?.() === 0)(
+  'under sudo leaves the data to the user who owns it',
+  async () => {
+    const SERVICE = 65_534;
+    const { location, run } = await installation();
+    await (await TestServer.start(location)).running.close();
+    chownSync(location.dataDir, SERVICE, SERVICE);
+
+    const file = (await run('backup')).stdout.trim();
+    expect(await run('restore', file)).toMatchObject({ exitCode: 0 });
+    const names = readdirSync(location.dataDir, { recursive: true, encoding: 'utf8' });
+    const owners = names.map((name) => statSync(join(location.dataDir, name)).uid);
+    expect(new Set(owners)).toEqual(new Set([SERVICE]));
+  },
+);

@@ -1,6 +1,7 @@
 import { systemClock } from '@boiler/shared/clock';
 import { Command } from 'commander';
-import { databaseUrlOption, dataDirOption, folderOf } from '../options.ts';
+import { enterFolder } from '../dataFolder.ts';
+import { databaseUrlOption, dataDirOption } from '../options.ts';
 
 export const backupVerb = new Command('backup')
   .description('copy all the server’s data to one file; the server may keep running')
@@ -9,6 +10,6 @@ export const backupVerb = new Command('backup')
   .addOption(databaseUrlOption())
   .action(async (to: string | undefined, flags: { dataDir: string; databaseUrl?: string }) => {
     const { backUp } = await import('@boiler/server/operations/backup');
-    const location = { ...flags, dataDir: folderOf(flags.dataDir, 'server') };
+    const location = { ...flags, dataDir: enterFolder(flags.dataDir, 'server') };
     console.log(await backUp(location, systemClock.now(), { to }));
   });

@@ -2,7 +2,7 @@ import { PASSWORD, signIn, statusWith } from '@boiler/server/accounts/testing/co
 import { freshLocation } from '@boiler/server/testing/testDatabase';
 import { TestServer } from '@boiler/server/testing/testServer';
 import { describe, expect, it } from 'vitest';
-import { folderOf } from '../options.ts';
+import { folderOf } from '../dataFolder.ts';
 import { launch } from '../testing/executable.ts';
 
 const EMAIL = 'owner@example.com';
@@ -25,12 +25,14 @@ describe('boiler-monitor user', () => {
     const { user, serve } = await freshInstallation();
     expect(await user(['add', 'Owner@Example.com'], `\uFEFF${PASSWORD}\r\n`)).toMatchObject({
       exitCode: 0,
+      stdout: expect.stringContaining('to a new server'),
     });
     const { url, running } = await serve();
     expect(running.setUpLink).toBeUndefined();
     const { tokens } = await signIn(url, EMAIL);
     expect(await statusWith(url, tokens!.accessToken)).toBe(200);
 
+    expect((await user(['reset', 'other@example.com'], PASSWORD)).stderr).toContain('no account');
     expect(await user(['reset', EMAIL], ' spaces count ')).toMatchObject({ exitCode: 0 });
     expect(await statusWith(url, tokens!.accessToken)).toBe(401);
     expect((await signIn(url, EMAIL, ' spaces count ')).tokens).toMatchObject({ status: 200 });
@@ -39,7 +41,8 @@ describe('boiler-monitor user', () => {
   it.each([
     ['add', 'short\n', 'at least 8 characters'],
     ['add', '', 'No password was given'],
-    ['reset', PASSWORD, 'has no account'],
+    ['add', 'U\0T\0F\0-\x001\x006\0', 'UTF-8'],
+    ['reset', PASSWORD, 'DATABASE_URL'],
   ])('%s with %j fails, saying why', async (verb, piped, reason) => {
     const { user } = await freshInstallation();
     const stderr = expect.stringContaining(reason);

@@ -3,7 +3,8 @@ import { emailSchema } from '@boiler/shared/contract/common';
 import { nameSchema } from '@boiler/shared/contract/user';
 import { Command, InvalidArgumentError } from 'commander';
 import type { ZodType } from 'zod';
-import { databaseUrlOption, dataDirOption, makeFolder } from '../options.ts';
+import { enterFolder } from '../dataFolder.ts';
+import { databaseUrlOption, dataDirOption } from '../options.ts';
 import { readPassword } from '../passwordPrompt.ts';
 
 interface UserFlags {
@@ -19,9 +20,14 @@ const parseWith = (schema: ZodType<string>) => (text: string) => {
 };
 
 const locationOf = ({ dataDir, databaseUrl }: UserFlags) => ({
-  dataDir: makeFolder(dataDir, 'server'),
+  dataDir: enterFolder(dataDir, 'server'),
   databaseUrl,
 });
+
+/** Under `sudo` or with a wrong setting, this is not the server that was meant. */
+const toNewServer = ({ dataDir, databaseUrl }: UserFlags) =>
+  ` to a new server, since ${databaseUrl ? 'that database' : dataDir} held no data.
+If you meant one that has run before, give the DATA_DIR or DATABASE_URL that it has.`;
 
 const onAccount = (name: string) =>
   new Command(name)
@@ -36,8 +42,11 @@ const addVerb = onAccount('add')
   .action(async (email: string, flags: UserFlags) => {
     const password = parseWith(passwordSchema)(await readPassword());
     const { addUser } = await import('@boiler/server/accounts/administration');
-    await addUser(locationOf(flags), { email, password, name: flags.name });
-    console.log(`${email} can now sign in.`);
+    const { hasData } = await import('@boiler/server/operations/existingData');
+    const location = locationOf(flags);
+    const isFirst = !(await hasData(location));
+    await addUser(location, { email, password, name: flags.name });
+    console.log(`${email} can now sign in${isFirst ? toNewServer(flags) : '.'}`);
   });
 
 const resetVerb = onAccount('reset')
