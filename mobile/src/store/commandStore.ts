@@ -22,8 +22,6 @@ interface Request {
 }
 
 interface Options {
-  /** No toast and no haptics: the caller shows the outcome itself. */
-  quiet?: boolean;
   /** Shows the value at once, but sends it only if no newer one follows within this time. */
   waitMs?: number;
 }
@@ -64,7 +62,7 @@ export async function followCommand(
   deviceId: string,
   action: CommandAction,
   submit: (id: string) => Promise<Command>,
-  { quiet, waitMs }: Options = {},
+  { waitMs }: Options = {},
 ): Promise<CommandOutcome> {
   const slot = `${deviceId}/${commandSlot(action)}`;
   const request: Request = { id: uuid(), deviceId, action };
@@ -80,7 +78,7 @@ export async function followCommand(
     useRequests.setState({ [slot]: held });
   }
   poll();
-  if (!quiet) announce(action, outcome);
+  announce(action, outcome);
   return outcome;
 }
 

@@ -13,7 +13,7 @@ interface Props {
   icon: IconName;
   title: string;
   detail?: string;
-  action?: { label: string; onPress: () => void; busy?: boolean; disabled?: boolean };
+  action?: { label: string; onPress: () => void; busy?: boolean };
 }
 
 export function Banner({ tone, icon, title, detail, action }: Props) {

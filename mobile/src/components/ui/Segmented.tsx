@@ -21,13 +21,12 @@ interface Props<Value> {
   onChange: (value: Value) => void;
   /** Separate pills in place of one joined bar. */
   chips?: boolean;
-  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** One choice of a few. Segments wrap onto further lines where large text needs them. */
 export function Segmented<Value extends string | number>(props: Props<Value>) {
-  const { label, segments, value, onChange, chips, disabled, style } = props;
+  const { label, segments, value, onChange, chips, style } = props;
   return (
     <View
       role="radiogroup"
@@ -36,14 +35,13 @@ export function Segmented<Value extends string | number>(props: Props<Value>) {
     >
       {segments.map((segment) => {
         const chosen = segment.value === value;
-        const color = chosen && !disabled ? colors.blue : colors.secondary;
+        const color = chosen ? colors.blue : colors.secondary;
         return (
           <Touchable
             key={segment.value}
             role="radio"
             aria-label={segment.spoken ?? segment.label}
             aria-checked={chosen}
-            disabled={disabled}
             onPress={() => {
               haptics.tick();
               onChange(segment.value);
