@@ -53,6 +53,11 @@ test('an alarm is shown once, whether the socket or a push brings it first', asy
   await expect.poll(() => inTray(page)).toMatchObject([{ tag: first.id, silent: true }]);
   await dismissAll(page);
 
+  // A server that was restored from a backup gives its ids out again.
+  await deliverPush(page, standIn.url, { ...first, at: '2030-01-01T00:00:00.000Z' });
+  await expect.poll(() => inTray(page)).toMatchObject([{ tag: first.id, silent: false }]);
+  await dismissAll(page);
+
   // On a page of the same origin that is not the app, only a push can bring the news.
   await page.goto('/stand-in');
   await standIn.script({ raiseAlarm: { code: 2, text: 'Overheating', resettable: false } });

@@ -53,10 +53,10 @@ self.addEventListener('fetch', (event) => {
   }
 });
 
-/** True the first time that it is asked about an id. */
-async function isNew(id) {
+/** True the first time that it is asked. The time counts too, since a restored server reuses ids. */
+async function isNew({ id, at }) {
   const shown = await caches.open(SHOWN_CACHE);
-  const key = `/${encodeURIComponent(id)}`;
+  const key = `/${encodeURIComponent(`${id} ${at}`)}`;
   if (await shown.match(key)) return false;
   await shown.put(key, new Response());
   const forgotten = (await shown.keys()).slice(0, -REMEMBERED_IDS);
@@ -77,14 +77,14 @@ const draw = ({ id, title, body, deviceId, at }, silent = false) =>
 const inTurn = (task) => navigator.locks.request(SHOWN_CACHE, task);
 
 self.addEventListener('message', (event) => {
-  event.waitUntil(inTurn(async () => (await isNew(event.data.id)) && draw(event.data)));
+  event.waitUntil(inTurn(async () => (await isNew(event.data)) && draw(event.data)));
 });
 
 // Browsers end a subscription whose pushes draw nothing. So one that the open app has shown already
 // is drawn again, silently and under the same tag, where it takes the first one's place.
 self.addEventListener('push', (event) => {
   const notification = event.data.json();
-  event.waitUntil(inTurn(async () => draw(notification, !(await isNew(notification.id)))));
+  event.waitUntil(inTurn(async () => draw(notification, !(await isNew(notification)))));
 });
 
 async function openBoiler(deviceId) {
