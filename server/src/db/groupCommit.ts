@@ -1,4 +1,5 @@
 import { setTimeout as sleep, setImmediate as nextTurn } from 'node:timers/promises';
+import { outageIn } from './outage.ts';
 
 /**
  * Under load a commit starts at most this often, so that many writes share its cost. It paces the
@@ -51,13 +52,15 @@ export class GroupCommit<Item, Result> {
     this.draining = undefined;
   }
 
-  /** A batch that fails is halved, so that an item at fault fails alone. */
+  /** A batch that fails is halved, so that an item at fault fails alone. In an outage none is. */
   private async settle(batch: Waiting<Item, Result>[]): Promise<void> {
     try {
       const results = await this.commit(batch.map(({ item }) => item));
       results.forEach((result, index) => batch[index]?.outcome.resolve(result));
     } catch (error) {
-      if (batch.length === 1) return batch[0]?.outcome.reject(error);
+      if (batch.length === 1 || outageIn(error)) {
+        return batch.forEach(({ outcome }) => outcome.reject(error));
+      }
       const middle = Math.ceil(batch.length / 2);
       await this.settle(batch.slice(0, middle));
       await this.settle(batch.slice(middle));

@@ -6,6 +6,8 @@ import { backUp } from '../operations/backup.ts';
 import { administer, TEST_DATABASE_URL } from '../testing/testDatabase.ts';
 import { startHousehold, TestServer } from '../testing/testServer.ts';
 import { withDatabase } from './database.ts';
+import { GroupCommit } from './groupCommit.ts';
+import { Unreachable } from './outage.ts';
 
 async function household() {
   const home = await startHousehold({ logLevel: 'silent' });
@@ -17,6 +19,16 @@ async function household() {
 const unavailable = (cause: string) => ({
   status: 503,
   body: { error: { code: 'unavailable', message: expect.stringContaining(cause) } },
+});
+
+it('a batch that meets an outage fails whole, and is not tried again in halves', async () => {
+  const commit = vi.fn(() => Promise.reject(new Unreachable(new Error('Down'))));
+  const group = new GroupCommit(10, commit);
+  const outcomes = await Promise.allSettled(
+    [1, 2, 3].map((item) => new Promise((resolve, reject) => group.add(item, { resolve, reject }))),
+  );
+  expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'rejected', 'rejected']);
+  expect(commit).toHaveBeenCalledOnce();
 });
 
 it.runIf(!TEST_DATABASE_URL)(
