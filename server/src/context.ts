@@ -1,5 +1,6 @@
 import type { Clock } from '@boiler/shared/clock';
 import type { Logger } from 'pino';
+import type { Lifetimes } from './commands/lifetimes.ts';
 import type { Db, Engine } from './db/database.ts';
 import type { Hooks } from './hooks.ts';
 import type { Jobs } from './jobs.ts';
@@ -17,6 +18,7 @@ export interface Context {
   publicUrl: string;
   /** Undefined where no mail server is set up. */
   mailer: Mailer | undefined;
+  commandLifetimes: Lifetimes;
   hooks: Hooks;
   jobs: Jobs;
   signals: Signals;

@@ -3,6 +3,7 @@ import { LINK_PATH } from '@boiler/shared/contract/link';
 import { LIVE_PATH } from '@boiler/shared/contract/live';
 import { registerAccounts, type Accounts } from './accounts/accounts.ts';
 import { findCaller } from './accounts/signIns.service.ts';
+import { Lifetimes } from './commands/lifetimes.ts';
 import type { Context } from './context.ts';
 import { openDatabase, withDatabase, type Database, type DatabaseLocation } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
@@ -74,6 +75,7 @@ async function createContext(
     log,
     publicUrl,
     mailer: await openMailer(options, publicUrl),
+    commandLifetimes: new Lifetimes(clock),
     hooks: new Hooks(),
     jobs: new Jobs(clock, log),
     signals: new Signals(),

@@ -1,5 +1,4 @@
 import type { Command, CommandError, CommandRequest } from '@boiler/shared/contract/command';
-import { COMMAND_DEADLINE_MS } from '@boiler/shared/contract/limits';
 import type { BootTime, CommandAnswer } from '@boiler/shared/contract/link';
 import { commandSlot } from '@boiler/shared/rules/commands';
 import { fromJson, toJson } from '../db/columns.ts';
@@ -18,14 +17,9 @@ import {
   toCommand,
 } from './commands.queries.ts';
 import type { CommandRow } from './commands.tables.ts';
+import type { Lifetimes } from './lifetimes.ts';
 
 type Outcome = 'accepted' | 'rejected' | 'timeout';
-
-const deadlineOf = (command: CommandRow) => command.createdAt + COMMAND_DEADLINE_MS;
-
-/** One from the future was taken before the clock was set back, and nobody knows how long ago. */
-const isOverdue = ({ createdAt }: CommandRow, now: number) =>
-  Math.abs(now - createdAt) >= COMMAND_DEADLINE_MS;
 
 /** Rejects the command that waits in the slot, and gives what it asked for. */
 async function supersede(work: Work, deviceId: string, slot: string) {
@@ -80,12 +74,13 @@ export async function queueCommand(
 
 /**
  * Marks as sent each pending command whose slot is free, and gives all that are now on their way.
- * `controllerTimeAt` turns an instant into the controller's own clock.
+ * `controllerTimeAt` turns this server's monotonic time into the controller's.
  */
 export async function releaseCommands(
   work: Work,
   deviceId: string,
-  controllerTimeAt: (instant: number) => BootTime,
+  lifetimes: Lifetimes,
+  controllerTimeAt: (monotonic: number) => BootTime,
 ) {
   await lockDevice(work, deviceId);
   const open = await openCommandsOf(work.db, deviceId);
@@ -94,8 +89,8 @@ export async function releaseCommands(
   const underWay: { command: CommandRequest; deadline: BootTime }[] = [];
   for (const row of open) {
     const isHeldBack = row.state === 'pending' && busySlots.has(row.slot);
-    if (isHeldBack || isOverdue(row, work.now)) continue;
-    const deadline = row.deadline ?? toJson(controllerTimeAt(deadlineOf(row)));
+    if (lifetimes.isOver(row) || isHeldBack) continue;
+    const deadline = row.deadline ?? toJson(controllerTimeAt(lifetimes.endOf(row)));
     if (row.state === 'pending') await changeCommand(work, row, { state: 'sent', deadline });
     underWay.push({
       command: { id: row.id, ...fromJson(row.action) },
@@ -152,10 +147,14 @@ export async function takeAnswer(work: Work, deviceId: string, { id, error }: Co
   await conclude(work, device, command, error === null ? 'accepted' : 'rejected', error);
 }
 
-export async function timeOutCommands(work: Work, deviceId: string): Promise<void> {
+export async function timeOutCommands(
+  work: Work,
+  deviceId: string,
+  lifetimes: Lifetimes,
+): Promise<void> {
   const device = await lockDevice(work, deviceId);
   if (!device) return;
   for (const command of await openCommandsOf(work.db, deviceId)) {
-    if (isOverdue(command, work.now)) await conclude(work, device, command, 'timeout', null);
+    if (lifetimes.isOver(command)) await conclude(work, device, command, 'timeout', null);
   }
 }

@@ -166,6 +166,21 @@ describe('a command without an answer', () => {
     expect((await reread(command)).state).toBe('timeout');
   });
 
+  it.each([10_000, 45_000])('gains no time when the clock is set back by %i ms', async (backMs) => {
+    const { server, clock, controller, send, reread } = await household();
+    await controller.disconnect();
+    const command = await send('power', { on: false });
+    await server.advance(1000);
+    await server.advance(19_000);
+    clock.jump(-backMs);
+
+    await controller.connect({ uptimeMs: 500 });
+    const { deadline } = await controller.link.next('command:run');
+    expect(deadline.uptimeMs).toBe(500 + 10_000);
+    await server.advance(10_000);
+    expect((await reread(command)).state).toBe('timeout');
+  });
+
   it('is delivered after a restart with only the time that it has left', async () => {
     const { server, clock, controller, send, reread } = await household();
     await controller.disconnect();

@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@boiler/shared/clock';
-import { COMMAND_DEADLINE_MS } from '@boiler/shared/contract/limits';
 import type { Context } from '../context.ts';
 import { transact } from '../db/transact.ts';
 import { timeOutCommands } from './commands.service.ts';
@@ -9,22 +8,17 @@ const SWEEP_MS = SECOND_MS;
 
 /** Deadlines are read from the table, so any server ends them, whichever took the command. */
 export function watchDeadlines(context: Context): void {
-  context.jobs.repeat('command deadlines', SWEEP_MS, async () => {
-    const now = context.clock.now();
-    const overdue = await context.db
+  const { db, jobs, commandLifetimes: lifetimes } = context;
+  jobs.repeat('command deadlines', SWEEP_MS, async () => {
+    const open = await db
       .selectFrom('commands')
-      .select('deviceId')
-      .distinct()
+      .select(['deviceId', 'id', 'createdAt'])
       .where('resolvedAt', 'is', null)
-      .where((command) =>
-        command.or([
-          command('createdAt', '<=', now - COMMAND_DEADLINE_MS),
-          command('createdAt', '>=', now + COMMAND_DEADLINE_MS),
-        ]),
-      )
       .execute();
-    for (const { deviceId } of overdue) {
-      await transact(context, (work) => timeOutCommands(work, deviceId));
+    const overdue = open.filter((command) => lifetimes.isOver(command));
+    for (const deviceId of new Set(overdue.map((command) => command.deviceId))) {
+      await transact(context, (work) => timeOutCommands(work, deviceId, lifetimes));
     }
+    lifetimes.forgetOld();
   });
 }

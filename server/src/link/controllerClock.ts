@@ -21,9 +21,9 @@ export class ControllerClock {
     this.aheadByMs = uptimeMs - this.clock.monotonic();
   }
 
-  /** What it will read at this instant of the server's wall time. */
-  at(instant: number): BootTime {
-    const uptimeMs = this.clock.monotonic() + this.aheadByMs + (instant - this.clock.now());
+  /** What it will read when the server's monotonic clock reads this. */
+  at(monotonic: number): BootTime {
+    const uptimeMs = monotonic + this.aheadByMs;
     return { bootId: this.bootId, uptimeMs: Math.max(0, Math.floor(uptimeMs)) };
   }
 }

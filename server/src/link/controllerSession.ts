@@ -107,8 +107,11 @@ export class ControllerSession {
     this.channel.inTurn(async () => {
       if (!this.source) return;
       const { deviceId } = this.source;
-      const underWay = await transact(this.services.context, (work) =>
-        releaseCommands(work, deviceId, (instant) => this.controllerClock.at(instant)),
+      const { context } = this.services;
+      const underWay = await transact(context, (work) =>
+        releaseCommands(work, deviceId, context.commandLifetimes, (end) =>
+          this.controllerClock.at(end),
+        ),
       );
       for (const payload of underWay) {
         if (!this.carried.includes(payload.command.id))
