@@ -60,7 +60,7 @@ export type TargetSource = z.infer<typeof targetSourceSchema>;
 
 const temperature = z.number().min(-100).max(1500);
 /** Null is "no such sensor, or no value". It is never shown as 0. */
-const measuredSchema = temperature.nullable();
+export const measuredSchema = temperature.nullable();
 
 /** What the boiler itself says. A driver produces this. */
 export const readingSchema = z.object({
