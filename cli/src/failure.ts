@@ -9,6 +9,7 @@ const HINTS: Record<string, string> = {
   EADDRNOTAVAIL: 'This machine has no such address. Check --host.',
   'getaddrinfo ENOTFOUND': 'This machine has no such name. Check --host.',
   'listen EACCES': 'Only root may take that port. Choose a --port from 1024 up.',
+  'uv_os_homedir ERR_SYSTEM_ERROR': 'This user has no home folder. Set DATA_DIR.',
   EACCES: 'This user may not use that place. Run as the user who owns it, or choose another.',
   ENOTDIR: 'A part of that path is a file, where a folder should be.',
   EROFS: 'That disk is read-only. Choose another place.',

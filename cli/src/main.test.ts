@@ -88,3 +88,19 @@ test('a port that is taken is explained, without a stack trace', async () => {
   expect(stderr).toContain('choose another with --port');
   expect(stderr).not.toMatch(/^\s+at /m);
 });
+
+test('a database that hangs up is named, and its password is not', async () => {
+  const stranger = createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
+  await once(stranger, 'listening');
+  onTestFinished(() => void stranger.close());
+  const { port } = stranger.address() as AddressInfo;
+  const DATABASE_URL = `postgres://owner:secret@127.0.0.1:${port}/boiler`;
+
+  const { exitCode, stderr } = await launch(['backup'], {
+    DATABASE_URL,
+    DATA_DIR: temporaryFolder(),
+  }).ended;
+  expect(exitCode).toBe(1);
+  expect(stderr).toMatch(/No connection to PostgreSQL: .+\n.*DATABASE_URL/);
+  expect(stderr).not.toContain('secret');
+});

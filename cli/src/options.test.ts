@@ -1,9 +1,12 @@
 import { homedir } from 'node:os';
 import { join } from 'node:path';
 import { Command } from 'commander';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { driverOption } from './boilerOptions.ts';
+import { folderOf } from './dataFolder.ts';
 import { withServerOptions } from './serving.ts';
+
+vi.mock('node:os', { spy: true });
 
 const parse = (...args: string[]) =>
   withServerOptions(new Command())
@@ -19,7 +22,6 @@ test.each([
   [['--driver', 'ÖkoFEN'], { driver: 'oekofen' }],
   [['--log-level', 'WARN'], { logLevel: 'warn' }],
   [['--host', '[::1]'], { host: '::1' }],
-  [['--data-dir=~/my boiler'], { dataDir: join(homedir(), 'my boiler') }],
   [['--trust-proxy', '127.0.0.1 ::1'], { trustProxy: '127.0.0.1,::1' }],
   [['--mail-from', 'My Boiler <boiler@localhost>'], { mailFrom: 'boiler@localhost' }],
   [['--database-url', ' Postgres://h/Db?user=a@b'], { databaseUrl: 'postgres://h/Db?user=a@b' }],
@@ -47,4 +49,16 @@ test.each([
   ['--database-url', 'mysql://owner:secret@localhost/boiler', /^(?!.*secret).*must look like/],
 ])('%s %j is refused', (flag, value, message) => {
   expect(() => parse(flag, value)).toThrow(message);
+});
+
+test('the data folder may begin with ~, and needs no home folder otherwise', () => {
+  const serverFolder = (...args: string[]) => folderOf(parse(...args).dataDir, 'server');
+  expect(serverFolder()).toBe(join(homedir(), '.boiler-monitor/server'));
+  expect(serverFolder('--data-dir=~/my boiler')).toBe(join(homedir(), 'my boiler/server'));
+
+  onTestFinished(() => void vi.mocked(homedir).mockReset());
+  vi.mocked(homedir).mockImplementation(() => {
+    throw new Error('This user has no home');
+  });
+  expect(serverFolder('--data-dir=/var/lib/boiler')).toBe('/var/lib/boiler/server');
 });

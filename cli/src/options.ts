@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { isIPv6 } from 'node:net';
-import { homedir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { InvalidArgumentError, Option } from 'commander';
+import { IN_HOME } from './dataFolder.ts';
 
 const DEFAULT_PORT = 8480;
 const HIGHEST_PORT = 65_535;
@@ -28,11 +28,9 @@ function parseHost(text: string): string {
   );
 }
 
-/** Only a shell knows `~`, and none reads a file of settings. */
-function parseFolder(text: string): string {
-  const isInHome = /^~($|[\\/])/.test(text) && !existsSync(text);
-  return isInHome ? join(homedir(), text.slice(1)) : resolve(parseFilled(text));
-}
+/** No shell reads a file of settings, so `~` can arrive as typed. `folderOf` replaces it. */
+const parseFolder = (text: string) =>
+  IN_HOME.test(text) && !existsSync(text) ? text : resolve(parseFilled(text));
 
 /** One of `/?#` ends the host, so a password that has one would be taken for a host and a path. */
 const LOGIN_CUT_SHORT = /\/\/[^/?#]*[/?#][^=]*@/;
@@ -96,7 +94,7 @@ export const dataDirOption = () =>
   new Option('--data-dir <folder>', 'where data is kept')
     .env('DATA_DIR')
     .argParser(parseFolder)
-    .default(join(homedir(), '.boiler-monitor'), '~/.boiler-monitor');
+    .default('~/.boiler-monitor');
 
 export const publicUrlOption = () =>
   new Option('--public-url <url>', 'the address at which phones reach the server')

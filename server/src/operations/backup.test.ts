@@ -24,6 +24,15 @@ describe('a backup', () => {
     await expect(backUpNow(server, file)).rejects.toThrow('exists already');
   });
 
+  it.runIf(TEST_DATABASE_URL)(
+    'takes an address with words that only the server knows',
+    async () => {
+      const { options } = await TestServer.start();
+      const databaseUrl = `${options.databaseUrl}?uselibpqcompat=true&sslmode=disable`;
+      expect(statSync(await backUp({ ...options, databaseUrl }, 0)).size).toBeGreaterThan(0);
+    },
+  );
+
   it('is refused where there is no data', async () => {
     const location = await freshLocation();
     await expect(backUp(location, 0)).rejects.toThrow(/is no database|holds no data/);

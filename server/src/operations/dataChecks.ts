@@ -1,4 +1,4 @@
-import { constants, existsSync } from 'node:fs';
+import { constants, existsSync, statSync } from 'node:fs';
 import { access, readdir, stat, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { DAY_MS, toInstant } from '@boiler/shared/clock';
@@ -77,7 +77,7 @@ async function checkBackups({ dataDir, databaseUrl }: DatabaseLocation, now: num
   if (databaseUrl) await runTool('pg_dump', ['--version']);
 
   const folder = backupFolderIn(dataDir);
-  const names = existsSync(folder) ? await readdir(folder) : [];
+  const names = statSync(folder, { throwIfNoEntry: false }) ? await readdir(folder) : [];
   const latest = names
     .filter((name) => name.startsWith('backup-') && !name.endsWith('.partial'))
     .sort()

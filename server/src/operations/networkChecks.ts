@@ -85,6 +85,6 @@ export const networkChecks = (options: NetworkOptions): Check[] => [
   {
     name: 'Mail',
     run: () => checkMail(options),
-    hint: 'Check the host, port and login in SMTP_URL.',
+    hint: 'Check the host, port and login in SMTP_URL. Port 465 takes smtps://, and 587 smtp://.',
   },
 ];
