@@ -7,7 +7,7 @@ const { APP_ID, SERVER_URL, SENTRY_DSN } = z
   .object({
     APP_ID: z.string().default('org.boilermonitoring.app'),
     SERVER_URL: z
-      .url({ protocol: /^https?$/ })
+      .url({ protocol: /^https?$/, error: 'Write it like https://boiler.example.com' })
       .transform((address) => new URL(address).origin)
       .optional(),
     SENTRY_DSN: z.string().default(''),
