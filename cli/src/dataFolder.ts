@@ -8,7 +8,7 @@ const ROOT = 0;
 export const IN_HOME = /^~(?=$|[\\/])/;
 
 /** Each part has a folder of its own, so that a demo never touches a real server's data. */
-export type Part = 'server' | 'gateway' | 'demo';
+type Part = 'server' | 'gateway' | 'demo';
 
 /** The home folder is asked for only when needed, since a service's user may have none. */
 export const folderOf = (dataDir: string, part: Part) =>

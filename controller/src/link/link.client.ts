@@ -27,7 +27,7 @@ const CLOSE_REASONS: Record<number, string> = {
     'The server speaks another version of the link. Update the older of the two.',
 };
 
-export interface LinkHandlers {
+interface LinkHandlers {
   hello(): Hello;
   isBoilerUnreachable(): boolean;
   receive(frame: CloudFrame): void;

@@ -2,7 +2,7 @@ import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Kysely } from 'kysely';
 import type { Database } from './database.ts';
 import { MIGRATIONS } from './migrations.ts';
 
-export interface SchemaState {
+interface SchemaState {
   applied: string[];
   pending: string[];
   /** Made by a newer version of the program. */

@@ -14,7 +14,7 @@ const STATEMENT_TIMEOUT_MS = 8 * SECOND_MS;
 export const SILENCE_MS = 10 * SECOND_MS;
 const UNUSED_CONNECTION_MS = 8 * SECOND_MS;
 /** Shorter than the 15 s that the app waits for an answer. */
-export const CONNECT_TIMEOUT_MS = 12 * SECOND_MS;
+const CONNECT_TIMEOUT_MS = 12 * SECOND_MS;
 /** Frees the devices that a frozen or cut-off server had locked. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 20 * SECOND_MS;
 
