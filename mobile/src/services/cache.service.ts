@@ -2,6 +2,7 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 import type { z } from 'zod';
 import { readJson } from '../utils/json';
 import { openDatabase } from './database.service';
+import { typedCopy } from './typedCopy.service';
 
 /** Raise it when an entry's meaning changes. A change of shape is caught when the entry is read. */
 const VERSION = 1;
@@ -53,7 +54,7 @@ export const cache = {
     const row = await inTurn((db) =>
       db.getFirstAsync<{ json: string }>('SELECT json FROM entries WHERE key = ?', key),
     );
-    return readJson(row?.json, schema);
+    return readJson(typedCopy.read(key) ?? row?.json, schema);
   },
 
   /** An entry written with a `deviceId` goes when that device does. */
@@ -64,6 +65,7 @@ export const cache = {
     lane?: Lane,
   ): Promise<void> {
     const json = JSON.stringify(data);
+    if (lane === 'typed') typedCopy.write(key, json, deviceId);
     await inTurn(
       (db) => db.runAsync('REPLACE INTO entries VALUES (?, ?, ?)', key, deviceId, json),
       lane,
@@ -71,6 +73,7 @@ export const cache = {
   },
 
   async keepOnlyDevices(deviceIds: string[]): Promise<void> {
+    typedCopy.forget((deviceId) => deviceId !== null && !deviceIds.includes(deviceId));
     await inTurn((db) =>
       db.runAsync(
         `DELETE FROM entries
@@ -81,6 +84,7 @@ export const cache = {
   },
 
   async wipe(): Promise<void> {
+    typedCopy.forget(() => true);
     await inTurn((db) => db.runAsync('DELETE FROM entries'));
   },
 };
