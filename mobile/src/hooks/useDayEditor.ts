@@ -19,17 +19,20 @@ export function useDayEditor(week: WeekEditor, day: Day, onShowDay: (day: Day) =
   const { key, readOnly, startingC } = week;
   const intervals = intervalsOn(week.draft.days, day);
   const [chosen, setChosen] = useState<number | null>(null);
+  const [isOnTimeline, setOnTimeline] = useState(false);
   const selected = !readOnly && chosen !== null && chosen < intervals.length ? chosen : null;
+  const open = selected === null ? undefined : intervals[selected];
   const proposed = proposedInterval(intervals, startingC);
   const newC = proposedValue(intervals, startingC);
 
-  const typing = useTypedEntry(week.scale.unit, (changes) => {
+  const typing = useTypedEntry(week.scale.unit, open, (changes) => {
     if (selected !== null) editWeek(key, (days) => changeInterval(days, day, selected, changes));
   });
 
   function select(index: number | null) {
     typing.close();
     setChosen(index);
+    setOnTimeline(false);
   }
 
   function edit(change: (days: Week) => Week, thenSelect: number | null = null) {
@@ -51,6 +54,8 @@ export function useDayEditor(week: WeekEditor, day: Day, onShowDay: (day: Day) =
     intervals,
     faults: week.faults.filter((fault) => fault.day === day),
     selected,
+    /** The selection was made by a tap or a drag on the timeline. */
+    isOnTimeline,
     typing,
     /** What Add would add. */
     proposed,
@@ -69,12 +74,18 @@ export function useDayEditor(week: WeekEditor, day: Day, onShowDay: (day: Day) =
         return interval ? changeInterval(days, day, index, change(interval)) : days;
       }, index),
 
+    pick(index: number | null) {
+      select(index);
+      setOnTimeline(true);
+    },
+
     /** Ends a drag. A place past the list's end makes a new interval. */
     drop(index: number, span: Span) {
       const dropped = intervalOf(span, newC);
-      if (index >= intervals.length) return add(dropped);
       const { start, end } = dropped;
-      edit((days) => changeInterval(days, day, index, { start, end }), index);
+      if (index >= intervals.length) add(dropped);
+      else edit((days) => changeInterval(days, day, index, { start, end }), index);
+      setOnTimeline(true);
     },
 
     /** Undoes or redoes, and turns to the day that it changed so that the effect is seen. */

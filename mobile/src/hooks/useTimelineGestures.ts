@@ -23,7 +23,7 @@ export interface Dragged extends Span {
  * of it when it starts and when it ends, and the draft changes once.
  */
 export function useTimelineGestures(editor: DayEditor, bar: { left: number; width: number }) {
-  const { intervals, selected, week, select } = editor;
+  const { intervals, selected, week, pick } = editor;
   /** The place, in the day's list, of what is being dragged. */
   const [held, setHeld] = useState<number | null>(null);
   const dragged = useSharedValue<Dragged | null>(null);
@@ -92,7 +92,7 @@ export function useTimelineGestures(editor: DayEditor, bar: { left: number; widt
     .onEnd(({ x }, finished) => {
       'worklet';
       const index = intervalNear(spans, minuteAt(x), reach);
-      if (finished) scheduleOnRN(select, index < 0 ? null : index);
+      if (finished) scheduleOnRN(pick, index < 0 ? null : index);
     });
 
   return { gesture: Gesture.Race(pan, tap), held, dragged };

@@ -100,3 +100,23 @@ test('every callback of the drag is a worklet', async () => {
     expect(callback).toHaveProperty('__workletHash');
   }
 });
+
+test.each([
+  ['Water temperature', '100'],
+  ['Water temperature', '21,5'],
+  ['End time', '9:305'],
+])('%s refused as "%s" leaves none of its first keystrokes in the draft', async (name, text) => {
+  await openMonday();
+  for (let length = 1; length <= text.length; length++) type(name, text.slice(0, length));
+  await press('Next day, Tue');
+  await press('Previous day, Mon');
+  expect(button('From 06:00 to 08:00 at 60 degrees Celsius')).toBeOnTheScreen();
+  expect(button('Save')).toBeDisabled();
+});
+
+test('a copy names the days that it changed', async () => {
+  await openMonday();
+  await press('Copy to days');
+  await press('Copy to 4 days');
+  expect(screen.getByText('Copied to Tue, Wed, Thu, Fri')).toBeOnTheScreen();
+});

@@ -14,6 +14,7 @@ import { IconButton } from '../components/ui/IconButton';
 import { Page } from '../components/ui/Page';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { useDayEditor } from '../hooks/useDayEditor';
+import { useReveal } from '../hooks/useReveal';
 import { useWeekEditor, type WeekEditor } from '../hooks/useWeekEditor';
 import { useDevice } from '../store/deviceStore';
 import type { ScreenProps } from '../types/navigation.types';
@@ -44,6 +45,7 @@ interface Props {
 function Editor({ week, day, onShowDay }: Props) {
   const { t } = useTranslation();
   const editor = useDayEditor(week, day, onShowDay);
+  const { reveal, pageProps } = useReveal();
   const { key, device, draft, readOnly } = week;
   const circuit = t(`common.circuit.${key.circuit}`);
 
@@ -68,11 +70,11 @@ function Editor({ week, day, onShowDay }: Props) {
   );
 
   return (
-    <Page header={header} footer={<EditorFooter editor={editor} />}>
+    <Page header={header} footer={<EditorFooter editor={editor} />} {...pageProps}>
       <OfflineBanner deviceId={device.id} />
       <DraftNotices editor={week} />
       <TimelineCard editor={editor} />
-      <IntervalList editor={editor} />
+      <IntervalList editor={editor} reveal={reveal} />
       {!readOnly && <AddInterval editor={editor} />}
       <ZoneNote timeZone={device.timeZone} />
     </Page>

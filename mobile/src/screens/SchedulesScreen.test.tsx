@@ -119,7 +119,7 @@ test('a save that finds another’s says whose, keeps both sides’ days and ask
   await addIntervalOn('Tuesday');
   heating.store(weekWith({ 0: '05:00-07:00', 2: '16:00-22:00', 5: '09:00-21:00' }), 'Partner');
   await press('Save');
-  expect(screen.getByText('Partner saved first')).toBeOnTheScreen();
+  expect(screen.getByText('Partner saved first, on another phone')).toBeOnTheScreen();
   expect(screen.getByText('Changed Mon, Sat while you were editing.')).toBeOnTheScreen();
 
   await press('Review');
@@ -191,4 +191,18 @@ test('today and the end of an Away go by the boiler’s clock, whose place is na
   expect(commandsSent()).toEqual([
     { circuit: 'ch', setC: 60, until: '2027-01-16T02:15:00.000Z', kind: 'away' },
   ]);
+});
+
+test('the offer of Auto says what it does to hot water that has no schedule', async () => {
+  givenHousehold({ snapshot: { controlMode: 'manual', dhwSetC: 55 } });
+  givenSchedule('ch', SAVED);
+  const hotWater = givenSchedule('dhw');
+  await renderApp(boilerPath('schedules'));
+  const warning = 'Hot water has no schedule yet, so Auto holds it at 45° all day.';
+  expect(screen.getByText(warning)).toBeOnTheScreen();
+
+  hotWater.store(everyDay('06:00-08:00@55'));
+  await hotWater.announce();
+  expect(screen.queryByText(warning)).toBeNull();
+  expect(button('Switch to Auto')).toBeOnTheScreen();
 });

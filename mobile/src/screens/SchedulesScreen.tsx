@@ -1,5 +1,4 @@
 import { CIRCUITS, type Circuit } from '@boiler/shared/contract/common';
-import { editedDays } from '@boiler/shared/schedule/draft';
 import { isEmptyWeek } from '@boiler/shared/schedule/edit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +15,6 @@ import { WeekNotes } from '../components/schedule/WeekNotes';
 import { Page } from '../components/ui/Page';
 import { Segmented } from '../components/ui/Segmented';
 import { useWeekEditor } from '../hooks/useWeekEditor';
-import { useDraft } from '../store/draftStore';
 import type { TabProps } from '../types/navigation.types';
 
 const CIRCUIT_ICONS = { ch: 'home', dhw: 'droplet' } as const;
@@ -25,8 +23,8 @@ export function SchedulesScreen({ deviceId }: TabProps) {
   const { t } = useTranslation();
   const [circuit, setCircuit] = useState<Circuit>('ch');
   const editor = useWeekEditor({ deviceId, circuit });
-  const { draft: otherDraft } = useDraft({ deviceId, circuit: circuit === 'ch' ? 'dhw' : 'ch' });
-  const otherIsEdited = otherDraft !== undefined && editedDays(otherDraft).length > 0;
+  const other = useWeekEditor({ deviceId, circuit: circuit === 'ch' ? 'dhw' : 'ch' });
+  const otherIsEdited = other !== null && other.editedDays.length > 0;
   const hasNews = editor && (editor.editedDays.length > 0 || editor.save !== undefined);
 
   const segments = CIRCUITS.map((value) => {
@@ -49,7 +47,7 @@ export function SchedulesScreen({ deviceId }: TabProps) {
         <>
           <DraftNotices editor={editor} />
           <ActiveOverride editor={editor} />
-          <CircuitNotices editor={editor} />
+          <CircuitNotices editor={editor} other={other} />
           {isEmptyWeek(editor.draft.days) && !editor.readOnly && <Starters editor={editor} />}
           <WeekCard editor={editor} />
           <WeekNotes editor={editor} />

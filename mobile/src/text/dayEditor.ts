@@ -51,7 +51,6 @@ export const dayEditor = {
     group: { weekdays: 'Weekdays', weekend: 'Weekend', all: 'All' },
     before: 'Before',
     after: 'After',
-
     copying: 'Being copied',
     stays: 'Stays as it is',
     replaces_zero: 'Choose the days to replace.',
@@ -60,5 +59,6 @@ export const dayEditor = {
     confirm_zero: 'Copy',
     confirm_one: 'Copy to 1 day',
     confirm_other: 'Copy to {{count}} days',
+    done: 'Copied to {{days}}',
   },
 } as const;

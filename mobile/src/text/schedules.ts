@@ -20,6 +20,7 @@ export const schedules = {
     manual: 'Manual mode ignores this schedule',
     summer: 'Summer mode keeps heating off',
     action: 'Switch to Auto',
+    otherIsEmpty: '{{circuit}} has no schedule yet, so Auto holds it at {{value}} all day.',
   },
   ownTimer: {
     title: 'The boiler’s own timer is on too',
@@ -47,12 +48,11 @@ export const schedules = {
     action: 'Discard',
     title: 'Discard your edits?',
     detail: '{{days}} will go back to what is saved.',
-
     confirm: 'Discard edits',
   },
   conflict: {
-    title: '{{name}} saved first',
-    someone: 'Someone else',
+    title: '{{name}} saved first, on another phone',
+    unnamed: 'Someone else saved first',
     changed: 'Changed {{days}} while you were editing.',
     review: 'Review',
     kept: {
@@ -100,7 +100,6 @@ export const schedules = {
     summer: 'Summer, so heating is off',
     idle: 'No heat is asked for',
     setpoint: 'Your setpoint is {{base}}',
-
     gapThen: '{{why}}. Then {{value}}',
     thenGap: 'Then {{value}}, {{why}}',
     then: 'Then {{value}}. Your setpoint is {{base}}',

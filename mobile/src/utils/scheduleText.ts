@@ -40,7 +40,9 @@ export function gapReason(baseC: number, range: Range, unit: TempUnit): string {
 }
 
 export const conflictText = ({ updatedBy }: Schedule, { theirDays }: Conflict) => ({
-  title: t('schedules.conflict.title', { name: updatedBy ?? t('schedules.conflict.someone') }),
+  title: updatedBy
+    ? t('schedules.conflict.title', { name: updatedBy })
+    : t('schedules.conflict.unnamed'),
   detail: t('schedules.conflict.changed', { days: dayNames(theirDays) }),
 });
 

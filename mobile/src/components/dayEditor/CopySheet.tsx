@@ -4,8 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DayEditor } from '../../hooks/useDayEditor';
+import { showToast } from '../../store/toastStore';
 import { haptics } from '../../utils/haptics';
-import { dayName } from '../../utils/scheduleText';
+import { dayName, dayNames } from '../../utils/scheduleText';
 import { Button } from '../ui/Button';
 import { Note } from '../ui/Note';
 import { Segmented } from '../ui/Segmented';
@@ -37,6 +38,8 @@ export function CopySheet({ editor, onClose }: { editor: DayEditor; onClose: () 
   function copy() {
     haptics.tap();
     editor.edit((days) => copyDay(days, source, targets));
+    // The day on screen is the one day that a copy leaves as it was.
+    showToast({ tone: 'success', message: t('dayEditor.copy.done', { days: dayNames(targets) }) });
     onClose();
   }
 

@@ -2,9 +2,11 @@ import type { Interval } from '@boiler/shared/contract/schedule';
 import { clamp, isWithin } from '@boiler/shared/rules/ranges';
 import { canScald, SCALDING_ABOVE_C } from '@boiler/shared/schedule/hotWater';
 import { faultyEdges } from '@boiler/shared/schedule/validate';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DayEditor } from '../../hooks/useDayEditor';
+import type { Reveal } from '../../hooks/useReveal';
 import { colors, radius, space } from '../../theme';
 import { setpointText } from '../../utils/format';
 import { timesText } from '../../utils/scheduleText';
@@ -19,14 +21,24 @@ export interface IntervalProps {
 }
 
 /** One interval: a row to tap, or its fields once it is selected. */
-export function IntervalCard(props: IntervalProps) {
+export function IntervalCard({ reveal, ...props }: IntervalProps & { reveal: Reveal }) {
   const { editor, interval, index } = props;
   const isOpen = editor.selected === index;
   const faulty = faultyEdges(editor.faults, index);
   const borderColor = faulty.length > 0 ? colors.red : colors.blue;
 
+  const card = useRef<View>(null);
+  // The timeline must not scroll away from a finger that is working on it.
+  const onOpen = useEffectEvent(() => {
+    if (card.current && !editor.isOnTimeline) reveal(card.current);
+  });
+  useEffect(() => {
+    if (isOpen) onOpen();
+  }, [isOpen]);
+
   return (
     <View
+      ref={card}
       role="group"
       aria-label={timesText(interval)}
       style={[styles.card, (isOpen || faulty.length > 0) && [styles.marked, { borderColor }]]}

@@ -3,6 +3,7 @@ import { placesIn, type Fault } from '@boiler/shared/schedule/validate';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DayEditor } from '../../hooks/useDayEditor';
+import type { Reveal } from '../../hooks/useReveal';
 import { PARTS } from '../../hooks/useTypedEntry';
 import { space } from '../../theme';
 import { Overline } from '../ui/Overline';
@@ -10,7 +11,7 @@ import { Row } from '../ui/Row';
 import { FaultCard } from './FaultCard';
 import { IntervalCard } from './IntervalCard';
 
-export function IntervalList({ editor }: { editor: DayEditor }) {
+export function IntervalList({ editor, reveal }: { editor: DayEditor; reveal: Reveal }) {
   const { t } = useTranslation();
   const rows = placedInTimeOrder(editor.intervals);
   if (rows.length === 0) return null;
@@ -29,7 +30,7 @@ export function IntervalList({ editor }: { editor: DayEditor }) {
       </Row>
       {rows.map((row) => (
         <View key={`${editor.day} ${row.index}`} style={styles.list}>
-          <IntervalCard editor={editor} {...row} />
+          <IntervalCard editor={editor} reveal={reveal} {...row} />
           {editor.faults
             .filter((fault) => lastRowOf(fault) === row)
             .map((fault) => (

@@ -1,5 +1,5 @@
 import { toWallTime, type Edge } from '@boiler/shared/schedule/wallTime';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
 import { useFontScale } from '../../hooks/useFontScale';
 import { colors, radius, space, typeScale } from '../../theme';
@@ -43,7 +43,7 @@ interface Props extends InHand {
   placement: Placement;
 }
 
-function TimePill({ edge, placement, span, barWidth, height: blockHeight }: Props) {
+function TimePill({ edge, placement, barWidth, height: blockHeight }: Props) {
   const { lettering, height, widthFor } = usePillMetrics();
   const width = widthFor(toWallTime(0));
 
@@ -64,9 +64,11 @@ function TimePill({ edge, placement, span, barWidth, height: blockHeight }: Prop
     const { left, right } = placement.get();
     return { transform: [{ translateX: edge === 'start' ? left : right - 1 }] };
   });
-  const words = useAnimatedProps(
-    () => ({ text: toWallTime(placement.get()[edge]) }) as TextInputProps,
-  );
+  const words = useAnimatedProps(() => {
+    const text = toWallTime(placement.get()[edge]);
+    // A browser is given `text` only when it changes, and one edge of a new interval never does.
+    return { text, defaultValue: text };
+  });
 
   return (
     <>
@@ -76,7 +78,6 @@ function TimePill({ edge, placement, span, barWidth, height: blockHeight }: Prop
           readOnly
           tabIndex={-1}
           allowFontScaling={false}
-          defaultValue={toWallTime(span[edge])}
           animatedProps={words}
           style={[styles.words, lettering, { width, height }]}
         />

@@ -20,10 +20,10 @@ export function TimelineCard({ editor }: { editor: DayEditor }) {
     <Card flush>
       <Timeline editor={editor} />
       <Divider />
-      <Row spread>
+      <Row gap={0} style={styles.days}>
         <NeighbourDay editor={editor} side="previous" />
         {!largeText && !editor.week.readOnly && (
-          <Text aria-hidden variant="hint" color={colors.secondary}>
+          <Text aria-hidden variant="hint" color={colors.secondary} style={styles.hint}>
             {t('dayEditor.dragHint')}
           </Text>
         )}
@@ -52,6 +52,8 @@ function NeighbourDay({ editor, side }: { editor: DayEditor; side: 'previous' | 
 }
 
 const styles = StyleSheet.create({
+  days: { justifyContent: 'space-between' },
+  hint: { flexShrink: 1, textAlign: 'center' },
   neighbour: {
     minWidth: 80,
     minHeight: size.target,
