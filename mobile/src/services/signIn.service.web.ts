@@ -5,6 +5,7 @@ import { readJson } from '../utils/json';
 import { prepareAuthorization } from './authorization.service';
 import type { signInPage as phoneSignInPage } from './signIn.service';
 
+/** The server's sign-in pages read this key too. */
 const KEY = 'signInUnderWay';
 
 const underWaySchema = z.object({

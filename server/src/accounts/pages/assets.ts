@@ -1,3 +1,5 @@
+import { OAUTH } from '@boiler/shared/contract/user';
+
 export const STYLES = `
 :root { color-scheme: dark; }
 * { box-sizing: border-box; }
@@ -41,10 +43,20 @@ nav { display: flex; flex-wrap: wrap; justify-content: space-around; }
 /**
  * A token rides in a link's fragment, which only the browser sees, so it is copied into the form
  * here. The web app leaves the invitation that it was opened with in session storage.
+ *
+ * It also notes there that a sign-in is under way. Once that is over, going Back to one of its pages
+ * leads on to the app, so that nobody who is signed in is asked for a password.
  */
 export const SCRIPT = `
 const field = document.querySelector('[name=invitation], [name=token]');
 if (field && !field.value) {
   field.value = location.hash.slice(1) || sessionStorage.getItem(field.name) || '';
 }
+
+addEventListener('pageshow', ({ persisted }) => {
+  const cameBack = persisted || performance.getEntriesByType('navigation')[0].type === 'back_forward';
+  const redirect = new URLSearchParams(location.search).get('redirect_uri');
+  const isForWebApp = redirect === location.origin + '${OAUTH.webRedirectPath}';
+  if (cameBack && isForWebApp && !sessionStorage.getItem('signInUnderWay')) location.replace('/');
+});
 `;
