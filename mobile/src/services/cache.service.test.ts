@@ -17,3 +17,12 @@ test('what was typed is written first, in its own order, and a later wipe still 
   await Promise.all([write('draft', 'third edit', 'typed'), cache.wipe()]);
   expect(await cache.read('draft', z.string())).toBeUndefined();
 });
+
+test('what was typed is read without waiting for fetched data to be written', async () => {
+  await cache.write('draft', 'an edit', null, 'typed');
+  const first = await Promise.race([
+    cache.write('history', 'chart').then(() => 'chart'),
+    cache.read('draft', z.string(), 'typed'),
+  ]);
+  expect(first).toBe('an edit');
+});

@@ -31,7 +31,7 @@ function goWithout(error: unknown) {
 let database: Promise<SQLiteDatabase | null> | undefined;
 let queue: Promise<unknown> = Promise.resolve();
 
-/** What a person typed goes first: unlike the server's data, it cannot be fetched again. */
+/** What a person typed goes first: unlike the server's data, it has no other source. */
 type Lane = 'typed' | 'fetched';
 const waiting: Record<Lane, (() => Promise<void>)[]> = { typed: [], fetched: [] };
 
@@ -50,9 +50,10 @@ function inTurn<Result>(task: (db: SQLiteDatabase) => Promise<Result>, lane: Lan
 
 /** What the app shows before the server answers, or when it cannot. No call here ever rejects. */
 export const cache = {
-  async read<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | undefined> {
-    const row = await inTurn((db) =>
-      db.getFirstAsync<{ json: string }>('SELECT json FROM entries WHERE key = ?', key),
+  async read<Data>(key: string, schema: z.ZodType<Data>, lane?: Lane): Promise<Data | undefined> {
+    const row = await inTurn(
+      (db) => db.getFirstAsync<{ json: string }>('SELECT json FROM entries WHERE key = ?', key),
+      lane,
     );
     return readJson(typedCopy.read(key) ?? row?.json, schema);
   },

@@ -91,7 +91,7 @@ const followAllSaved = () => Object.values(useEditing.getState()).forEach(follow
 async function restore(key: WeekKey) {
   if (editingOf(key)) return;
   useEditing.setState({ [idOf(key)]: { key } });
-  const kept = await cache.read(idOf(key), keptDraftSchema);
+  const kept = await cache.read(idOf(key), keptDraftSchema, 'typed');
   amend(key, { restored: true, draft: kept ? { ...kept, past: [], future: [] } : undefined });
   followAllSaved();
 }
