@@ -83,6 +83,7 @@ test.each([
 
   await resolve(state, error);
   expect(power()).toBeChecked();
+  expect(screen.getByText('Switching the boiler off')).toBeOnTheScreen();
   expect(screen.getByText(toast)).toBeOnTheScreen();
   expect(Haptics.notificationAsync).toHaveBeenCalledWith(Haptics.NotificationFeedbackType.Error);
 });

@@ -3,7 +3,7 @@ import { commandSlot } from '@boiler/shared/rules/commands';
 import { v4 as uuid } from 'uuid';
 import { create } from 'zustand';
 import { postCommand, seeThrough } from '../services/command.service';
-import { outcomeText, type CommandOutcome } from '../utils/commandOutcome';
+import { outcomeText, subjectText, type CommandOutcome } from '../utils/commandOutcome';
 import { asFailure, ownFailure } from '../utils/failure';
 import { haptics } from '../utils/haptics';
 import { pause } from '../utils/signal';
@@ -36,7 +36,9 @@ const useRequests = create<Record<string, Request | undefined>>(() => ({}));
 function announce(action: CommandAction, outcome: CommandOutcome) {
   if (outcome.state === 'rejected' && outcome.error === 'superseded') return;
   const tone = outcome.state === 'accepted' ? 'success' : 'error';
-  showToast({ tone, message: outcomeText(action, outcome, accountStore.get()?.tempUnit ?? 'C') });
+  const message = outcomeText(action, outcome, accountStore.get()?.tempUnit ?? 'C');
+  // A failure may come half a minute later, on another screen.
+  showToast({ tone, message, subject: tone === 'error' ? subjectText(action) : undefined });
   haptics[tone]();
 }
 

@@ -187,3 +187,12 @@ describe('with a UnifiedPush distributor, which only Android can use', () => {
     expect(shownIds()).toEqual(isAndroid ? ['lost'] : ['pushed', 'lost', 'while closed']);
   });
 });
+
+test('a boiler’s news leaves the screen at sign-out', async () => {
+  system.permission = 'denied';
+  await renderApp();
+  await announce(raise('1'));
+  expect(screen.getByText('Home: alarm. Ignition failed')).toBeOnTheScreen();
+  await act(leave);
+  expect(screen.queryByText('Home: alarm. Ignition failed')).toBeNull();
+});

@@ -11,6 +11,17 @@ export const commands = {
     overrideEnded: '{{circuit}} is back to normal',
     settings: 'Controller settings changed',
   },
+  subject: {
+    powerOn: 'Switching the boiler on',
+    powerOff: 'Switching the boiler off',
+    boilerSet: 'Changing the boiler setpoint',
+    dhwSet: 'Changing the hot water setpoint',
+    controlMode: 'Changing the mode',
+    clearAlarm: 'Clearing the alarm',
+    schedule: '{{circuit}} schedule',
+    override: '{{circuit}} Boost or Away',
+    settings: 'Changing the controller’s settings',
+  },
   rejected: 'Rejected. {{reason}}',
   timeout: 'No reply. The boiler may still have made the change.',
 } as const;

@@ -33,6 +33,12 @@ function acceptedText({ type, payload }: CommandAction, unit: TempUnit): string 
   }
 }
 
+export function subjectText({ type, payload }: CommandAction): string {
+  if (type === 'power') return t(`commands.subject.${payload.on ? 'powerOn' : 'powerOff'}`);
+  if (type !== 'schedule' && type !== 'override') return t(`commands.subject.${type}`);
+  return t(`commands.subject.${type}`, { circuit: t(`common.circuit.${payload.circuit}`) });
+}
+
 export function outcomeText(action: CommandAction, outcome: CommandOutcome, unit: TempUnit) {
   switch (outcome.state) {
     case 'accepted':

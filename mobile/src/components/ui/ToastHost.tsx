@@ -34,13 +34,13 @@ function ToastPill({ lane }: { lane: ToastLane }) {
 
   useEffect(() => {
     if (!toast) return;
-    announce(toast.message);
+    announce(toast.subject ? `${toast.subject}. ${toast.message}` : toast.message);
     const timer = setTimeout(() => dismissToast(lane), TONES[toast.tone].shownMs);
     return () => clearTimeout(timer);
   }, [lane, toast]);
   if (!toast) return null;
 
-  const { tone, message, action } = toast;
+  const { tone, subject, message, action } = toast;
   const { icon, color } = TONES[tone];
   return (
     <Row
@@ -48,9 +48,16 @@ function ToastPill({ lane }: { lane: ToastLane }) {
       style={[styles.pill, !action && styles.inert]}
     >
       <Icon name={icon} size={16} color={color} />
-      <Text variant="hint" weight="bold" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.words}>
+        {subject !== undefined && (
+          <Text variant="hint" color={colors.soft}>
+            {subject}
+          </Text>
+        )}
+        <Text variant="hint" weight="bold">
+          {message}
+        </Text>
+      </View>
       {action && (
         <Button
           kind="quiet"
@@ -83,5 +90,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   inert: { pointerEvents: 'none' },
-  message: { flexShrink: 1, paddingVertical: space.lg },
+  words: { flexShrink: 1, paddingVertical: space.lg },
 });
