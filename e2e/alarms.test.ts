@@ -25,7 +25,7 @@ test('check 6: a cleared alarm moves to the history, and a command event is logg
     { code: 8, clearedAt: expect.any(String) },
   ]);
   await page.getByRole('radio', { name: 'Commands' }).click();
-  await expect(rows).toHaveText([/Command by you · accepted/]);
+  await expect(rows).toHaveText([/Clear alarm: acceptedCommand by you\d/]);
 });
 
 test('scrolling reaches the oldest event, and a new one appears at the top', async ({

@@ -16,6 +16,7 @@ test('check 10: a shared user sees Device settings read-only, without Remove or 
   await press(page, 'Close');
 
   const partner = await anotherPhone(link);
+  await expect(partner.getByText(/^You are invited to share a boiler/)).toBeVisible();
   await signUp(partner, PARTNER_EMAIL, 'Partner');
   await press(partner, 'Accept invitation');
   await openTab(partner, 'Control');

@@ -9,7 +9,7 @@ import { expectTidyText } from './support/layout.ts';
 // Every state of the Status tab and the list card, at each width and text size.
 // Set SCREENSHOTS to a folder to keep a picture of each.
 
-const WIDTHS = [360, 390, 820];
+const WIDTHS = [320, 360, 390, 820];
 const LONG_NAME = 'The old farmhouse by the lake, boiler room behind the garage';
 
 const IGNITION_FAILED = {

@@ -215,3 +215,33 @@ test('the service worker keeps no data, and prefers the server’s page to its o
   await page.reload();
   await expect(page.getByText('An older version')).toBeVisible();
 });
+
+test('a field that takes the focus while its tab slides in leaves the tabs straight', async ({
+  page,
+  boiler,
+}) => {
+  await page.goto(`/boiler/${boiler.id}/pellets`);
+  const field = await page.getByRole('textbox', { name: /^Added/ }).elementHandle();
+  await openTab(page, 'Status');
+  await expect(page.getByText('Log refill').first()).not.toBeInViewport();
+
+  // This is what a browser does for a focused field that is out of sight.
+  await field?.evaluate((element) => element.scrollIntoView());
+  await expect(page.getByRole('tablist')).toBeInViewport({ ratio: 1 });
+});
+
+test('Back returns to a sign-in page only while that sign-in is under way', async ({ page }) => {
+  await page.goto('/');
+  await press(page, 'Continue with account');
+  await page.getByRole('link', { name: 'Forgot your password?' }).click();
+  await page.getByRole('heading', { name: 'Reset your password' }).waitFor();
+  await page.goBack({ waitUntil: 'commit' });
+  await press(page, 'Use the demo account');
+  await page.getByText('No controllers yet').waitFor();
+
+  const wentBack = page.waitForURL('/auth/**', { waitUntil: 'commit' });
+  await page.evaluate(() => history.back());
+  await wentBack;
+  await expect(page).toHaveURL('/');
+  await expect(page.getByText('No controllers yet')).toBeVisible();
+});

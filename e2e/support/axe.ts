@@ -4,6 +4,8 @@ import axe from 'axe-core';
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 export async function expectAccessible(page: Page) {
+  // A sheet gets its role only once it has come in.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(
     (runOnly) => (window as unknown as { axe: typeof axe }).axe.run({ runOnly }),

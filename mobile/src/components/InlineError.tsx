@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useBusy } from '../hooks/useBusy';
+import { useBusy } from '../hooks/useSubmit';
 import type { Failure } from '../utils/failure';
 import { Banner } from './ui/Banner';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useBusy } from '../hooks/useBusy';
+import { useBusy } from '../hooks/useSubmit';
 import { accountStore } from '../store/accountStore';
 import { allowNotifications, useNotificationStore } from '../store/notificationStore';
 import { Banner } from './ui/Banner';

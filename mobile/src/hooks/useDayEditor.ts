@@ -74,7 +74,7 @@ export function useDayEditor(week: WeekEditor, day: Day, onShowDay: (day: Day) =
         return interval ? changeInterval(days, day, index, change(interval)) : days;
       }, index),
 
-    pick(index: number | null) {
+    pick: (index: number | null) => {
       select(index);
       setOnTimeline(true);
     },

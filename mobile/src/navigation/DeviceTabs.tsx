@@ -1,7 +1,7 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import { useEffect, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions, type ViewStyle } from 'react-native';
 import { DeviceTabBar } from '../components/DeviceTabBar';
 import { LivePill } from '../components/LivePill';
 import { MissingDevice } from '../components/MissingDevice';
@@ -27,6 +27,9 @@ const TABS: [TabName, ComponentType<TabProps>][] = [
   ['Pellets', PelletsScreen],
 ];
 
+/** A browser scrolls even a hidden overflow to show what has focus, which leaves the tabs askew. */
+const NEVER_SCROLLED = Platform.select({ web: { overflow: 'clip' } }) as ViewStyle | undefined;
+
 export function DeviceTabs({ route, navigation }: ScreenProps<'Device'>) {
   const { deviceId } = route.params;
   const { t } = useTranslation();
@@ -51,6 +54,7 @@ export function DeviceTabs({ route, navigation }: ScreenProps<'Device'>) {
         key={deviceId}
         // Back leaves the boiler, however many of its tabs were looked at.
         backBehavior="none"
+        style={NEVER_SCROLLED}
         initialLayout={{ width }}
         screenOptions={{ lazy: true }}
         screenListeners={{ swipeStart: () => setSwiping(true), swipeEnd: () => setSwiping(false) }}

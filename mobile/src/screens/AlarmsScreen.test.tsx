@@ -2,7 +2,7 @@ import { SAMPLE_DEVICE_ID, SAMPLE_INSTANT, sampleAlarm } from '@boiler/shared/te
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { useEventHistory } from '../hooks/useEventHistory';
 import { eventStore } from '../store/eventStore';
-import { noAnswer, server } from '../testing/fakeServer';
+import { refusal, server } from '../testing/fakeServer';
 import { boilerPath, DEVICE, givenHousehold, pass, renderApp } from '../testing/renderApp';
 
 const modeEvent = (id) => ({
@@ -55,7 +55,7 @@ test('a filter asks for its kind, and a failure offers Retry', async () => {
   givenEvents({ count: 0 });
   await renderApp(boilerPath('alarms'));
 
-  server.on(`GET ${DEVICE}/events`, noAnswer);
+  server.on(`GET ${DEVICE}/events`, refusal('internal'));
   fireEvent.press(screen.getByRole('radio', { name: 'Modes' }));
   await pass();
   expect(server.seen(`GET ${DEVICE}/events`).at(-1)?.url.search).toBe('?kind=mode');

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlarmsToClear } from '../components/alarms/AlarmsToClear';
 import { EventRow } from '../components/alarms/EventRow';
-import { InlineError } from '../components/InlineError';
+import { LoadFailure } from '../components/LoadFailure';
 import { NotificationInvite } from '../components/NotificationInvite';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -78,7 +78,7 @@ function AlarmsAndHistory({ device }: { device: Device }) {
       ListFooterComponent={
         <View style={[styles.column, styles.cards, { paddingBottom: bottom + space.xl }]}>
           {loading && <Spinner />}
-          <InlineError failure={failure} onRetry={retry} />
+          <LoadFailure failure={failure} onRetry={retry} />
           {events.length === 0 && !loading && !failure && (
             <EmptyState icon="list" title={t('alarms.empty')} hint={t('alarms.emptyHint')} />
           )}

@@ -10,7 +10,7 @@ import { Note } from '../components/ui/Note';
 import { Page } from '../components/ui/Page';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { Spinner } from '../components/ui/Spinner';
-import { useBusy } from '../hooks/useBusy';
+import { useBusy } from '../hooks/useSubmit';
 import { useOwnOutage } from '../hooks/useFreshness';
 import { accountStore, deleteAccount, useAccount } from '../store/accountStore';
 import { appVersion, signOut } from '../store/sessionStore';

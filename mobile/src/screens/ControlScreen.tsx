@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ModeChoice } from '../components/control/ModeChoice';
 import { PowerCard } from '../components/control/PowerCard';
 import { SetpointCard } from '../components/control/SetpointCard';
-import { InlineError } from '../components/InlineError';
+import { LoadFailure } from '../components/LoadFailure';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Page } from '../components/ui/Page';
@@ -23,7 +23,7 @@ export function ControlScreen({ deviceId }: TabProps) {
     <Page>
       <OfflineBanner deviceId={deviceId} />
       {loading && <Spinner />}
-      {!status && <InlineError failure={failure} onRetry={() => statusStore.refresh(deviceId)} />}
+      {!status && <LoadFailure failure={failure} onRetry={() => statusStore.refresh(deviceId)} />}
       {status === null && (
         <EmptyState icon="clock" title={t('control.noReading')} hint={t('control.noReadingHint')} />
       )}

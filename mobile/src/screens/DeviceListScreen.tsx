@@ -10,7 +10,7 @@ import { IconButton } from '../components/ui/IconButton';
 import { Page } from '../components/ui/Page';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { Spinner } from '../components/ui/Spinner';
-import { useBusy } from '../hooks/useBusy';
+import { useBusy } from '../hooks/useSubmit';
 import { refetching } from '../store/storeSignals';
 import { deviceStore, useDevices } from '../store/deviceStore';
 import { colors } from '../theme';

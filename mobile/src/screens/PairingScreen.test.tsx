@@ -67,6 +67,18 @@ test('mistakes are named at their fields, and nothing is sent', async () => {
   expect(server.seen(PAIR)).toEqual([]);
 });
 
+test('Back from a later step leads to the serial as it was typed, to be corrected', async () => {
+  await identify('AB12345679');
+  await press('Back');
+  expect(screen.getByLabelText('Serial')).toHaveDisplayValue('AB12345679');
+
+  server.on(PAIR, new Reply(201, sampleDevice()));
+  type('Serial', 'AB12345678');
+  await press('Pair');
+  expect(server.seen(PAIR).at(-1)?.body).toMatchObject({ serial: 'AB12345678', code: '482913' });
+  expect(boilerIsOpen()).toBe(true);
+});
+
 test('the password goes over the hotspot to the controller, and nowhere else', async () => {
   await identify();
   await press('Find networks');

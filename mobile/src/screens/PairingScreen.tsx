@@ -21,6 +21,10 @@ export function PairingScreen({ route, navigation }: ScreenProps<'Pairing'>) {
     <ScreenHeader
       title={t('pairing.title')}
       subtitle={t('pairing.step', { step: progress.step })}
+      // A mistyped serial looks like a controller that is not online yet, and shows only later.
+      onBack={
+        progress.step === 1 ? undefined : () => setProgress({ step: 1, request: progress.request })
+      }
     />
   );
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InlineError } from '../components/InlineError';
+import { LoadFailure } from '../components/LoadFailure';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { ConsumptionCard } from '../components/pellets/ConsumptionCard';
 import { HopperCard } from '../components/pellets/HopperCard';
@@ -28,7 +28,7 @@ export function PelletsScreen({ deviceId }: TabProps) {
   return (
     <Page>
       <OfflineBanner deviceId={deviceId} />
-      <InlineError
+      <LoadFailure
         failure={parts.find(({ data, failure }) => !data && failure)?.failure}
         onRetry={() => refreshPellets(deviceId)}
       />

@@ -202,7 +202,14 @@ test('the offer of Auto says what it does to hot water that has no schedule', as
   expect(screen.getByText(warning)).toBeOnTheScreen();
 
   hotWater.store(everyDay('06:00-08:00@55'));
-  await hotWater.announce();
+  hotWater.announce();
   expect(screen.queryByText(warning)).toBeNull();
   expect(button('Switch to Auto')).toBeOnTheScreen();
+});
+
+test('a Boost says that it ends the Away under way', async () => {
+  const away = { kind: 'away', setC: 50, until: '2027-01-14T15:00:00.000Z' } as const;
+  await openWeek({ snapshot: { overrides: { ch: away, dhw: null } } });
+  await press('Boost');
+  expect(screen.getByText('This ends the Away that was set until Thu 16:00.')).toBeOnTheScreen();
 });

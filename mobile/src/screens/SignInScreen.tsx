@@ -9,8 +9,9 @@ import { Icon } from '../components/ui/Icon';
 import { Page } from '../components/ui/Page';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
-import { useBusy } from '../hooks/useBusy';
+import { useBusy } from '../hooks/useSubmit';
 import { canChangeServer, signIn, useSessionStore } from '../store/sessionStore';
+import { waitingInvitation } from '../store/shareStore';
 import { colors, radius, size, space, tint } from '../theme';
 
 export function SignInScreen() {
@@ -33,7 +34,7 @@ export function SignInScreen() {
           {t('signIn.title')}
         </Text>
         <Text variant="lead" color={colors.secondary} style={styles.centred}>
-          {t('signIn.tagline')}
+          {t(waitingInvitation() ? 'signIn.invited' : 'signIn.tagline')}
         </Text>
       </View>
       {failure && (

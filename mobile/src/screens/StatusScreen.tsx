@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { HistoryCard } from '../components/history/HistoryCard';
-import { InlineError } from '../components/InlineError';
+import { LoadFailure } from '../components/LoadFailure';
 import { NotificationInvite } from '../components/NotificationInvite';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { PelletLine } from '../components/pellets/PelletLine';
@@ -20,7 +20,7 @@ import { UpdateLine } from '../components/status/UpdateLine';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Page } from '../components/ui/Page';
 import { Spinner } from '../components/ui/Spinner';
-import { useBusy } from '../hooks/useBusy';
+import { useBusy } from '../hooks/useSubmit';
 import { useFreshness } from '../hooks/useFreshness';
 import { useLayout } from '../hooks/useLayout';
 import { statusStore, useStatus } from '../store/statusStore';
@@ -33,7 +33,7 @@ function NoReadings({ deviceId }: TabProps) {
   const { loading, failure } = useStatus(deviceId);
   if (loading) return <Spinner />;
   if (failure)
-    return <InlineError failure={failure} onRetry={() => statusStore.refresh(deviceId)} />;
+    return <LoadFailure failure={failure} onRetry={() => statusStore.refresh(deviceId)} />;
   return (
     <EmptyState
       icon="thermometer"

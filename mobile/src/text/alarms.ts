@@ -10,11 +10,10 @@ export const alarms = {
     raisedAlarm: 'Alarm · code {{code}} · raised',
     clearedAlarm: 'Alarm · code {{code}} · cleared',
     mode: 'Mode change',
-    command: 'Command by {{who}} · {{outcome}}',
+    command: 'Command by {{who}}',
     refill: 'Refill by {{who}}',
     sensedRefill: 'Noticed by the level sensor',
   },
-  outcome: { accepted: 'accepted', rejected: 'rejected', timeout: 'no reply' },
   you: 'you',
   formerMember: 'a former member',
 } as const;

@@ -16,6 +16,7 @@ export const common = {
   unknown: 'unknown',
   ownerOnly: 'Only the owner can change this.',
   needsConnection: 'This needs a connection to the server.',
+  notSaved: 'This is not saved on this phone. It loads when you are back online.',
   lower: 'Lower {{name}}',
   raise: 'Raise {{name}}',
   circuit: CIRCUIT_WORDS,

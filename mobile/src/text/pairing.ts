@@ -14,7 +14,7 @@ export const pairing = {
   wifi: {
     heading: 'Connect it to Wi-Fi',
     intro:
-      'The controller is not online yet. Your phone can join its hotspot, {{hotspot}}, and tell it your home network.',
+      'The controller is not online yet. Your phone can join its hotspot, {{hotspot}}, and tell it your home network. If it should be online already, go back and check the serial.',
     introAgain:
       'Start set-up at the controller. Your phone then joins its hotspot, {{hotspot}}, and tells it your home network.',
     find: 'Find networks',

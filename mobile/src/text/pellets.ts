@@ -25,7 +25,8 @@ export const pellets = {
     low: 'Running low. Refill soon.',
     warnsAt: 'Warns at {{percent}}%',
     setLevel: 'Set level',
-    setLevelHint: 'Look in the hopper. The estimate goes on from what you enter.',
+    setLevelHint:
+      'Look in the hopper: full is {{capacity}}. The estimate goes on from what you enter.',
     level: 'In the hopper now (kg)',
   },
   refill: {

@@ -1,6 +1,7 @@
 export const signIn = {
   title: 'Boiler Monitoring',
   tagline: 'See what your pellet boiler is doing, and change it from anywhere.',
+  invited: 'You are invited to share a boiler. Continue to sign in or to create an account.',
   continue: 'Continue with account',
   server: 'Server: {{host}}',
   changeServer: 'Change server',

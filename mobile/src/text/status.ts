@@ -168,6 +168,5 @@ export const status = {
     alarmMark: 'Alarm raised',
     zone: 'Times are the boiler’s, in {{zone}}',
     empty: 'No readings in this period',
-    notSaved: 'This period is not saved on this phone. It loads when you are back online.',
   },
 } as const;

@@ -45,6 +45,12 @@ test.each<[Partial<StatusSnapshot>, ...(string | null)[]]>([
     'Your setpoint is 70°',
     null,
   ],
+  [
+    { mode: 'extinguishing', boilerOn: false, activeSource: null, activeSetC: null },
+    'Switched off, so it will not light',
+    'Your setpoint is 70°',
+    null,
+  ],
 ])('%j is explained', (changes, ...words) => {
   const status = sampleSnapshot({ controlMode: 'auto', ...changes });
   const facts = { status, timeZone, unit: 'C', now: Date.parse(SAMPLE_INSTANT) } as const;

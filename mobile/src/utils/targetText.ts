@@ -25,6 +25,7 @@ function withEnd(held: string, until: string | null, { now, timeZone }: TargetFa
 export function targetHeadline(facts: TargetFacts): string {
   const { status, unit } = facts;
   const { baseC, activeC, source, until, override } = circuitStateOf(status, 'ch');
+  if (!status.boilerOn) return t('schedules.target.off');
   if (isSwitchedOff('ch', status.controlMode)) return t('schedules.target.summer');
   if (activeC === null || source === null) return t('schedules.target.idle');
 

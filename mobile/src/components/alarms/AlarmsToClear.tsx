@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFreshness } from '../../hooks/useFreshness';
 import { alarmStore, useActiveAlarms } from '../../store/alarmStore';
 import { colors } from '../../theme';
-import { InlineError } from '../InlineError';
+import { LoadFailure } from '../LoadFailure';
 import { AlarmCard } from '../status/AlarmCard';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -15,7 +15,7 @@ export function AlarmsToClear({ device }: { device: Device }) {
   const { data: alarms, failure } = useActiveAlarms(device.id);
 
   if (!alarms)
-    return <InlineError failure={failure} onRetry={() => alarmStore.refresh(device.id)} />;
+    return <LoadFailure failure={failure} onRetry={() => alarmStore.refresh(device.id)} />;
   // Only a controller that is reporting can vouch for "none".
   if (alarms.length === 0 && live) {
     return (

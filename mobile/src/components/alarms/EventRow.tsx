@@ -46,7 +46,7 @@ function lookOf({ event: { detail, by }, readerId }: Props): Look {
       return {
         icon: 'send',
         color: detail.outcome === 'accepted' ? colors.blue : colors.warning,
-        about: t('alarms.about.command', { who, outcome: t(`alarms.outcome.${detail.outcome}`) }),
+        about: t('alarms.about.command', { who }),
       };
     case 'refill': {
       const sensed = detail.change === 'sensed';

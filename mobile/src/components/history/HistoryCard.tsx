@@ -5,10 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBoilerCalendar } from '../../hooks/useBoilerCalendar';
-import { useOwnOutage } from '../../hooks/useFreshness';
 import { useLayout } from '../../hooks/useLayout';
 import { historyStore } from '../../store/historyStore';
-import { InlineError } from '../InlineError';
+import { LoadFailure } from '../LoadFailure';
 import type { ChartingProps, PartProps } from '../status/status.types';
 import { Card } from '../ui/Card';
 import { Note } from '../ui/Note';
@@ -24,7 +23,6 @@ const BODY_HEIGHT = 284;
 
 function Body({ span, series, ...part }: PartProps & { span: ChartSpan; series: Series }) {
   const { t } = useTranslation();
-  const isCutOff = useOwnOutage() !== null;
   const { data: history, failure } = historyStore.useEntry(part.deviceId, span);
   const [first, ...later] = history?.points.filter((each) => valueIn(each, series) !== null) ?? [];
   if (history && first) {
@@ -35,10 +33,9 @@ function Body({ span, series, ...part }: PartProps & { span: ChartSpan; series: 
 
   function whyNoChart() {
     if (history) return <Note text={t('status.chart.empty')} />;
-    if (isCutOff) return <Note icon="wifi-off" text={t('status.chart.notSaved')} />;
     if (!failure) return <Spinner />;
     return (
-      <InlineError failure={failure} onRetry={() => historyStore.refresh(part.deviceId, span)} />
+      <LoadFailure failure={failure} onRetry={() => historyStore.refresh(part.deviceId, span)} />
     );
   }
   return <View style={styles.blank}>{whyNoChart()}</View>;

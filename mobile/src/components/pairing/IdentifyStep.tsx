@@ -7,10 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { claimController } from '../../store/pairingStore';
 import { asFailure, type Failure } from '../../utils/failure';
 import { InlineError } from '../InlineError';
-import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
-import { Page } from '../ui/Page';
-import { StepIntro } from './StepIntro';
+import { codeField } from './codeField';
+import { StepForm } from './StepForm';
 
 interface Props {
   header: ReactNode;
@@ -40,17 +39,16 @@ export function IdentifyStep({ header, typed, refusal, onClaimed }: Props) {
   const wrongCode = failure?.kind === 'wrongCode';
 
   return (
-    <Page
+    <StepForm
       header={header}
-      footer={
-        <Button
-          label={t('pairing.identify.submit')}
-          busy={formState.isSubmitting}
-          onPress={() => void submit()}
-        />
-      }
+      heading={t('pairing.identify.heading')}
+      intro={t('pairing.identify.intro')}
+      action={{
+        label: t('pairing.identify.submit'),
+        busy: formState.isSubmitting,
+        onPress: () => void submit(),
+      }}
     >
-      <StepIntro heading={t('pairing.identify.heading')} text={t('pairing.identify.intro')} />
       <FormField
         control={control}
         name="serial"
@@ -63,14 +61,11 @@ export function IdentifyStep({ header, typed, refusal, onClaimed }: Props) {
       />
       <FormField
         control={control}
-        name="code"
-        label={t('pairing.identify.code')}
-        hint={t('pairing.identify.codeHint')}
-        inputMode="numeric"
+        {...codeField()}
         onSubmitEditing={() => void submit()}
         {...(wrongCode && !formState.errors.code && { error: failure.message })}
       />
       {!wrongCode && <InlineError failure={failure} onRetry={submit} />}
-    </Page>
+    </StepForm>
   );
 }

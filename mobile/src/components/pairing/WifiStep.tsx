@@ -2,16 +2,15 @@ import { hotspotName } from '@boiler/shared/contract/wifiSetup';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useBusy } from '../../hooks/useBusy';
+import { useBusy } from '../../hooks/useSubmit';
 import { useWifiSetup } from '../../hooks/useWifiSetup';
 import { InlineError } from '../InlineError';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
 import { IconButton } from '../ui/IconButton';
-import { Page } from '../ui/Page';
+import { codeField } from './codeField';
 import { NetworkList } from './NetworkList';
-import { StepIntro } from './StepIntro';
+import { StepForm } from './StepForm';
 
 interface Props {
   header: ReactNode;
@@ -36,25 +35,14 @@ export function WifiStep({ header, serial, code, onSent, onSkip }: Props) {
   const intro = t(onSkip ? 'pairing.wifi.intro' : 'pairing.wifi.introAgain', { hotspot });
 
   return (
-    <Page
+    <StepForm
       header={header}
-      footer={
-        <>
-          <Button label={t(searched ? 'pairing.wifi.submit' : 'pairing.wifi.find')} {...action} />
-          {onSkip && <Button kind="quiet" label={t('pairing.wifi.skip')} onPress={onSkip} />}
-        </>
-      }
+      heading={t('pairing.wifi.heading')}
+      intro={searched ? undefined : intro}
+      action={{ label: t(searched ? 'pairing.wifi.submit' : 'pairing.wifi.find'), ...action }}
+      otherAction={onSkip && { label: t('pairing.wifi.skip'), onPress: onSkip }}
     >
-      <StepIntro heading={t('pairing.wifi.heading')} text={searched ? undefined : intro} />
-      {asksForCode && (
-        <FormField
-          control={control}
-          name="code"
-          label={t('pairing.identify.code')}
-          hint={t('pairing.identify.codeHint')}
-          inputMode="numeric"
-        />
-      )}
+      {asksForCode && <FormField control={control} {...codeField()} />}
       {networks === null && (
         <Banner
           tone="warning"
@@ -95,6 +83,6 @@ export function WifiStep({ header, serial, code, onSent, onSkip }: Props) {
         </>
       )}
       <InlineError failure={failure} onRetry={next} />
-    </Page>
+    </StepForm>
   );
 }

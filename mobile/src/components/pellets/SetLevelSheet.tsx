@@ -19,7 +19,7 @@ export function SetLevelSheet({ device, onClose }: { device: Device; onClose: ()
     <EditSheet
       title={t('pellets.hopper.setLevel')}
       label={t('pellets.hopper.level')}
-      hint={t('pellets.hopper.setLevelHint')}
+      hint={t('pellets.hopper.setLevelHint', { capacity: kgText(device.hopperCapacityKg) })}
       inputMode="decimal"
       schema={amountSchema(device, true)}
       onSave={setLevel}

@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@boiler/shared/clock';
-import { isSwitchedOff, overrideInForce } from '@boiler/shared/schedule/target';
+import { isSwitchedOff } from '@boiler/shared/schedule/target';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
+import { useOverride } from '../../hooks/useOverride';
 import type { WeekEditor } from '../../hooks/useWeekEditor';
-import { sendCommand, useRequested } from '../../store/commandStore';
+import { sendCommand } from '../../store/commandStore';
 import { useStatus } from '../../store/statusStore';
 import { setpointText } from '../../utils/format';
 import { boilerTimeText, overrideName } from '../../utils/scheduleText';
@@ -14,12 +15,8 @@ export function ActiveOverride({ editor }: { editor: WeekEditor }) {
   const { deviceId, circuit } = editor.key;
   const now = useNow(MINUTE_MS);
   const { data: status } = useStatus(deviceId);
-  const { payload, pending } = useRequested(deviceId, 'override', circuit);
-  if (!status) return null;
-
-  const accepted = payload && !pending ? payload : status.overrides[circuit];
-  const override = accepted && 'until' in accepted ? overrideInForce(accepted, now) : null;
-  if (!override) return null;
+  const { override, pending } = useOverride(editor.key);
+  if (!status || !override) return null;
 
   const isIdle = !status.boilerOn || isSwitchedOff(circuit, status.controlMode);
   const end = {

@@ -4,13 +4,15 @@ import { proposedOverrideC, type OverrideKind } from '@boiler/shared/schedule/ov
 import { instantOf, wallClockAt } from '@boiler/shared/schedule/wallClock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBusy } from '../../hooks/useBusy';
+import { useBusy } from '../../hooks/useSubmit';
 import { useNow } from '../../hooks/useNow';
+import { useOverride } from '../../hooks/useOverride';
 import type { WeekEditor } from '../../hooks/useWeekEditor';
 import { sendCommand } from '../../store/commandStore';
 import { statusStore } from '../../store/statusStore';
 import { outcomeText } from '../../utils/commandOutcome';
 import { momentText, setpointText, spokenSetpoint } from '../../utils/format';
+import { overrideName } from '../../utils/scheduleText';
 import { Button } from '../ui/Button';
 import { Note } from '../ui/Note';
 import { Segmented } from '../ui/Segmented';
@@ -38,6 +40,7 @@ export function OverrideSheet({ editor, kind, limits, onClose }: Props) {
   const now = useNow(MINUTE_MS);
   const today = wallClockAt(now, timeZone).date;
   const boilerOn = statusStore.useSelected([deviceId], (status) => status?.boilerOn);
+  const { override: running } = useOverride(editor.key);
 
   const [setC, setSetC] = useState(proposedOverrideC(kind, editor.startingC, limits));
   const [hours, setHours] = useState(1);
@@ -95,6 +98,15 @@ export function OverrideSheet({ editor, kind, limits, onClose }: Props) {
         <HomecomingPicker today={today} value={homecoming} onChange={setHomecoming} />
       )}
       <ZoneNote timeZone={timeZone} />
+      {running && (
+        <Note
+          tone="warning"
+          text={t('schedules.override.replaces', {
+            kind: overrideName(running),
+            time: momentText(running.until, now, timeZone),
+          })}
+        />
+      )}
       {boilerOn === false && <Note tone="warning" text={t('schedules.override.boilerOff')} />}
       {hasPassed && <Note tone="error" text={t('schedules.override.inThePast')} />}
       {failure !== null && <Note tone="error" text={failure} />}

@@ -1,11 +1,11 @@
 import type { WeekKey } from '../../store/draftStore';
 import { scheduleStore, useSchedule } from '../../store/scheduleStore';
-import { InlineError } from '../InlineError';
+import { LoadFailure } from '../LoadFailure';
 import { Spinner } from '../ui/Spinner';
 
 /** Takes the place of a week that is neither cached nor fetched yet. */
 export function WeekLoading({ deviceId, circuit }: WeekKey) {
   const { failure } = useSchedule(deviceId, circuit);
   if (!failure) return <Spinner />;
-  return <InlineError failure={failure} onRetry={() => scheduleStore.refresh(deviceId, circuit)} />;
+  return <LoadFailure failure={failure} onRetry={() => scheduleStore.refresh(deviceId, circuit)} />;
 }

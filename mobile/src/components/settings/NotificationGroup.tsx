@@ -52,7 +52,7 @@ export function NotificationGroup({ user: { notifyAlarms }, editable }: AccountP
       />
       {notifyAlarms && permission === 'undecided' && (
         <ListRow
-          icon="check"
+          icon="smartphone"
           iconColor={colors.blue}
           label={t('settings.notifications.allow')}
           labelColor={colors.blue}

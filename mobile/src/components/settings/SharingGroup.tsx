@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { revokeShare, shareStore } from '../../store/shareStore';
 import { colors } from '../../theme';
 import { ConfirmSheet } from '../ConfirmSheet';
-import { InlineError } from '../InlineError';
+import { LoadFailure } from '../LoadFailure';
 import { RowGroup } from '../ui/RowGroup';
 import { EditableRow } from './EditableRow';
 import { InvitationSheet } from './InvitationSheet';
@@ -46,7 +46,7 @@ export function SharingGroup({ device, editable }: SettingsProps) {
           sheet={(close) => <InvitationSheet deviceId={device.id} onClose={close} />}
         />
       </RowGroup>
-      {!shares && <InlineError failure={failure} onRetry={() => shareStore.refresh(device.id)} />}
+      {!shares && <LoadFailure failure={failure} onRetry={() => shareStore.refresh(device.id)} />}
     </>
   );
 }

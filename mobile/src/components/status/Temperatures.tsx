@@ -1,6 +1,7 @@
 import { sensorSchema } from '@boiler/shared/contract/status';
 import type { TemperatureSeries } from '@boiler/shared/status/series';
 import { useTranslation } from 'react-i18next';
+import { useLayout } from '../../hooks/useLayout';
 import { statusStore } from '../../store/statusStore';
 import { colors } from '../../theme';
 import { readingText, setpointText } from '../../utils/format';
@@ -12,12 +13,15 @@ import { TrendLabel } from './TrendLabel';
 import { useTemperature } from './useTemperature';
 
 const MAIN_SERIES: TemperatureSeries[] = ['dhw', 'flue', 'outdoor', 'room'];
+/** On a narrower phone, four readings in a row run into each other. */
+const FOUR_ACROSS_WIDTH = 360;
 
 function TemperatureTile({
   series,
+  snug,
   onChart,
   ...part
-}: ChartingProps & { series: TemperatureSeries }) {
+}: ChartingProps & { series: TemperatureSeries; snug?: boolean }) {
   const { t } = useTranslation();
   const { name, celsius, targetC, trend, unit, spoken } = useTemperature(part, series);
   const isMissing = celsius === null;
@@ -27,7 +31,7 @@ function TemperatureTile({
       name={name}
       value={readingText(celsius, unit)}
       suffix={isMissing || targetC === null ? undefined : target}
-      snug={MAIN_SERIES.includes(series)}
+      snug={snug}
       spoken={spoken}
       grey={part.stale || isMissing}
       onChart={() => onChart(series)}
@@ -44,10 +48,11 @@ function TemperatureTile({
 
 /** The four that every screen has, with a dash for any that this boiler lacks. */
 export function MainTemperatures(props: ChartingProps) {
+  const isNarrow = useLayout().width < FOUR_ACROSS_WIDTH;
   return (
-    <TileCard columns={MAIN_SERIES.length}>
+    <TileCard columns={isNarrow ? 2 : 4}>
       {MAIN_SERIES.map((series) => (
-        <TemperatureTile key={series} series={series} {...props} />
+        <TemperatureTile key={series} series={series} snug={!isNarrow} {...props} />
       ))}
     </TileCard>
   );

@@ -13,11 +13,13 @@ interface Props {
   subtitle?: string;
   /** The first screen has nothing to go back to. */
   root?: boolean;
+  /** Where Back stays within the screen. */
+  onBack?: () => void;
   /** Sits at the right. */
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, root, children }: Props) {
+export function ScreenHeader({ title, subtitle, root, onBack, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
@@ -28,7 +30,7 @@ export function ScreenHeader({ title, subtitle, root, children }: Props) {
         <IconButton
           icon="arrow-left"
           label={t('common.back')}
-          onPress={() => navigation.goBack()}
+          onPress={onBack ?? (() => navigation.goBack())}
         />
       )}
       <View style={styles.titles}>
