@@ -2,6 +2,7 @@ import { SECOND_MS } from '@boiler/shared/clock';
 import { reportIntervalSchema } from '@boiler/shared/contract/device';
 import type { Mode } from '@boiler/shared/contract/status';
 import { staleAfterMs } from '@boiler/shared/rules/presence';
+import { groupBy } from '../groupBy.ts';
 import type { Sample, Values } from './sample.ts';
 
 /** A longer silence is an outage at any reporting interval. */
@@ -67,17 +68,6 @@ function merge(buckets: Bucket[]): Bucket {
 }
 
 export const slotStart = (at: number, widthMs: number) => Math.floor(at / widthMs) * widthMs;
-
-export function groupBy<Item>(items: Item[], keyOf: (item: Item) => number): Map<number, Item[]> {
-  const groups = new Map<number, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
 
 /** One bucket for each slot of that width in which there is any. */
 export const coarsen = (buckets: Bucket[], widthMs: number): Bucket[] =>

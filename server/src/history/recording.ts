@@ -1,8 +1,9 @@
 import { insertRows, overwriting } from '../db/bulk.ts';
 import { toJson } from '../db/columns.ts';
 import type { Work } from '../db/transact.ts';
+import { groupBy } from '../groupBy.ts';
 import type { DeviceReadings } from '../hooks.ts';
-import { bucketsOf, coarsen, groupBy, slotStart, type Bucket } from './bucket.ts';
+import { bucketsOf, coarsen, slotStart, type Bucket } from './bucket.ts';
 import { bucketsIn } from './history.queries.ts';
 import type { Sample } from './sample.ts';
 import { DETAIL, TIERS } from './tiers.ts';

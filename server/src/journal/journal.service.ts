@@ -2,6 +2,7 @@ import type { Context } from '../context.ts';
 import { insertRows, isAnyOf } from '../db/bulk.ts';
 import { transact, type Work } from '../db/transact.ts';
 import { lockDevice } from '../devices/devices.queries.ts';
+import { groupBy } from '../groupBy.ts';
 import type { DeviceReports } from '../hooks.ts';
 import { readEntries, writeEntry } from './entry.ts';
 
@@ -14,32 +15,24 @@ export async function appendToJournal(work: Work, batch: DeviceReports[]): Promi
   return lines.length;
 }
 
-function entriesByDevice(rows: { lines: string }[]): Map<string, string[]> {
-  const byDevice = new Map<string, string[]>();
-  for (const line of rows.flatMap(({ lines }) => lines.split('\n'))) {
-    const space = line.indexOf(' ');
-    const [deviceId, entry] = [line.slice(0, space), line.slice(space + 1)];
-    const entries = byDevice.get(deviceId);
-    if (entries) entries.push(entry);
-    else byDevice.set(deviceId, [entry]);
-  }
-  return byDevice;
-}
-
 /** Empties the journal into a row for each device. The readings of a removed one are dropped. */
 export const dealOutJournal = (context: Context) =>
   transact(context, async (work) => {
     const rows = await work.db.deleteFrom('journal').returning('lines').execute();
     if (rows.length === 0) return;
 
-    const byDevice = entriesByDevice(rows);
+    const lines = rows.flatMap((row) => row.lines.split('\n'));
+    const byDevice = groupBy(lines, (line) => line.slice(0, line.indexOf(' ')));
     const devices = await work.db
       .selectFrom('devices')
       .select('id')
       .where(isAnyOf(work.engine, 'id', [...byDevice.keys()]))
       .$if(work.engine === 'postgres', (query) => query.orderBy('id').forKeyShare())
       .execute();
-    const waiting = devices.map(({ id }) => ({ deviceId: id, entries: String(byDevice.get(id)) }));
+    const waiting = devices.map(({ id }) => ({
+      deviceId: id,
+      entries: String(byDevice.get(id)?.map((line) => line.slice(id.length + 1))),
+    }));
     await insertRows(work, 'waitingReadings', waiting);
   });
 

@@ -7,6 +7,7 @@ import type { Json } from '../db/columns.ts';
 import { GroupCommit, type Outcome } from '../db/groupCommit.ts';
 import { transact, type Work } from '../db/transact.ts';
 import { recordEvents, type NewEvent } from '../events/events.service.ts';
+import { groupBy } from '../groupBy.ts';
 import type { DeviceReports } from '../hooks.ts';
 import { foldReports } from './foldReports.ts';
 import {
@@ -55,20 +56,14 @@ export class Ingest {
   }
 
   private async commit(arrivals: Arrival[]): Promise<boolean[]> {
-    const reportsBySource = new Map<ReportSource, Report[]>();
-    for (const { source, report } of arrivals) {
-      const reports = reportsBySource.get(source);
-      if (reports) reports.push(report);
-      else reportsBySource.set(source, [report]);
-    }
-
+    const bySource = groupBy(arrivals, ({ source }) => source);
     try {
       await transact(this.context, async (work) => {
-        await this.refresh(work, [...reportsBySource.keys()]);
-        await this.write(work, reportsBySource);
+        await this.refresh(work, [...bySource.keys()]);
+        await this.write(work, bySource);
       });
     } catch (error) {
-      for (const source of reportsBySource.keys()) this.known.delete(source);
+      for (const source of bySource.keys()) this.known.delete(source);
       throw error;
     }
     return arrivals.map(({ source }) => this.known.has(source));
@@ -91,15 +86,16 @@ export class Ingest {
     }
   }
 
-  private async write(work: Work, reportsBySource: Map<ReportSource, Report[]>): Promise<void> {
+  private async write(work: Work, bySource: Map<ReportSource, Arrival[]>): Promise<void> {
     const batch: DeviceReports[] = [];
     const rows: StatusRow[] = [];
     const events: NewEvent[] = [];
 
-    for (const [source, reports] of reportsBySource) {
+    for (const [source, arrivals] of bySource) {
       const status = this.known.get(source);
       if (!status) continue;
       const { device, snapshot: before } = status;
+      const reports = arrivals.map(({ report }) => report);
       const { fresh, modeChanges, snapshots } = foldReports(status, device.id, reports, work.now);
       if (fresh.length === 0) continue;
 
