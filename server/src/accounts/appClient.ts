@@ -18,9 +18,11 @@ export async function registerAppClient({ db, publicUrl }: Context): Promise<voi
     skipConsent: 1,
     requirePKCE: 1,
   };
+  // An upsert names one unique column, and servers that start together can collide on the other.
   await db
     .insertInto('oauthClient')
     .values(client)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(client))
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await db.updateTable('oauthClient').set(client).where('id', '=', client.id).execute();
 }

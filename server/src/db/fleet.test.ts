@@ -3,6 +3,7 @@ import { COMMAND_DEADLINE_MS } from '@boiler/shared/contract/limits';
 import { LINK_CLOSE } from '@boiler/shared/contract/link';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
+import { registerAppClient } from '../accounts/appClient.ts';
 import { SOCKET_CLOSE } from '../http/sockets.ts';
 import { reportedAlarm, TEST_CODE, TestController } from '../testing/testController.ts';
 import { freshLocation, TEST_DATABASE_URL } from '../testing/testDatabase.ts';
@@ -34,6 +35,16 @@ describe.runIf(TEST_DATABASE_URL)('two servers on one database', () => {
 
     await owner.delete(`/devices/${device.id}`);
     expect(await controller.link.next('pairing:ended')).toEqual({});
+  });
+
+  it('may all be the first to register the app', async () => {
+    const { context } = await TestServer.start();
+    // The inserts collide only now and then.
+    for (let round = 0; round < 100; round++) {
+      await context.db.deleteFrom('oauthClient').execute();
+      await Promise.all(Array.from({ length: 8 }, () => registerAppClient(context)));
+    }
+    expect(await context.db.selectFrom('oauthClient').select('id').execute()).toHaveLength(1);
   });
 
   it('carry readings, commands, time-outs and alarms across', async () => {
