@@ -3,8 +3,8 @@ import { useFontScale } from '../../hooks/useFontScale';
 import { colors, space } from '../../theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { NoticeWords } from '../ui/NoticeWords';
 import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
 
 const TONE_COLORS = { heat: colors.heat, info: colors.blue, warning: colors.warning };
 /** With less room than this for its words, the action drops to a line of its own. */
@@ -24,12 +24,7 @@ export function ActionNotice({ tone, title, detail, action }: Props) {
     <Card edge={TONE_COLORS[tone]} style={styles.card}>
       <Row spread gap={0}>
         <View accessible role="status" aria-live="polite" style={[styles.words, { flexBasis }]}>
-          <Text weight="bold">{title}</Text>
-          {detail !== undefined && (
-            <Text variant="hint" color={colors.secondary}>
-              {detail}
-            </Text>
-          )}
+          <NoticeWords title={title} detail={detail} />
         </View>
         {action && <Button kind="quiet" {...action} />}
       </Row>

@@ -3,8 +3,8 @@ import { colors, space } from '../../theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { NoticeWords } from './NoticeWords';
 import { Row } from './Row';
-import { Text } from './Text';
 
 const TONE_COLORS = { info: colors.blue, warning: colors.warning, error: colors.red };
 
@@ -28,12 +28,7 @@ export function Banner({ tone, icon, title, detail, action }: Props) {
       >
         <Icon name={icon} size={20} color={color} />
         <View style={styles.words}>
-          <Text weight="bold">{title}</Text>
-          {detail !== undefined && (
-            <Text variant="hint" color={colors.secondary}>
-              {detail}
-            </Text>
-          )}
+          <NoticeWords title={title} detail={detail} />
         </View>
       </Row>
       {action && <Button kind="secondary" {...action} />}
