@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useSubmit } from '../hooks/useSubmit';
 import { colors } from '../theme';
 import { Button } from './ui/Button';
@@ -18,7 +18,6 @@ interface Props {
 
 /** Asks before something that cannot be undone. */
 export function ConfirmSheet({ consequence, confirmLabel, onConfirm, ...sheet }: Props) {
-  const { t } = useTranslation();
   const { submit, busy, error } = useSubmit(async () => {
     await onConfirm();
     sheet.onClose();

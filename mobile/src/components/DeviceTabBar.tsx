@@ -1,6 +1,6 @@
 import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
+import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { alarmStore } from '../store/alarmStore';
 import { colors, radius, size, space } from '../theme';
@@ -16,7 +16,6 @@ interface Props extends Pick<MaterialTopTabBarProps, 'state' | 'navigation'> {
 
 /** The five tabs share the width of a small phone, and scroll once large text needs more. */
 export function DeviceTabBar({ deviceId, state, navigation }: Props) {
-  const { t } = useTranslation();
   const alarmCount = alarmStore.useSelected([deviceId], (alarms) => alarms?.length ?? 0);
   const scroller = useRef<ScrollView>(null);
   const { width } = useWindowDimensions();

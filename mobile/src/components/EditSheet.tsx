@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useSubmit } from '../hooks/useSubmit';
 import { Button } from './ui/Button';
@@ -37,7 +37,6 @@ export function EditSheet<Value>(props: Props<Value>) {
     children,
     ...field
   } = props;
-  const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ typed: schema })),
     defaultValues: { typed: initialText },

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useBusy } from '../hooks/useSubmit';
 import type { Failure } from '../utils/failure';
 import { Banner } from './ui/Banner';
@@ -10,7 +10,6 @@ interface Props {
 }
 
 export function InlineError({ failure, onRetry }: Props) {
-  const { t } = useTranslation();
   const retry = useBusy(onRetry);
   if (!failure) return null;
   return (

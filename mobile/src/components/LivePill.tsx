@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFreshness, useLastReadingAt } from '../hooks/useFreshness';
 import { useClockStore } from '../store/clockStore';
@@ -8,7 +8,6 @@ import { Pill } from './ui/Pill';
 
 /** Whether the readings are live, and their age. It ticks by itself, so nothing around it has to. */
 export function LivePill({ deviceId }: { deviceId: string }) {
-  const { t } = useTranslation();
   const freshness = useFreshness(deviceId);
   const readAt = useLastReadingAt(deviceId);
   const age = useClockStore(({ now }) => (readAt === null ? null : spanText(now - readAt)));

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOwnOutage } from '../hooks/useFreshness';
 import { InlineError } from './InlineError';
 import { Note } from './ui/Note';
@@ -9,7 +9,6 @@ import { Note } from './ui/Note';
  * the app fetches again by itself when it is back.
  */
 export function LoadFailure(props: ComponentProps<typeof InlineError>) {
-  const { t } = useTranslation();
   const isCutOff = useOwnOutage() !== null;
   const kind = props.failure?.kind;
   if (isCutOff && (kind === 'offline' || kind === 'unreachable')) {

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { deviceStore, useDevices } from '../store/deviceStore';
 import { InlineError } from './InlineError';
 import { EmptyState } from './ui/EmptyState';
@@ -8,7 +8,6 @@ import { Spinner } from './ui/Spinner';
 
 /** Takes the place of a boiler's screen while the list loads, and once the boiler has left it. */
 export function MissingDevice() {
-  const { t } = useTranslation();
   const { loading, failure } = useDevices();
   return (
     <Page header={<ScreenHeader title={t('devices.missingTitle')} />}>

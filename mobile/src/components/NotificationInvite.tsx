@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useBusy } from '../hooks/useSubmit';
 import { accountStore } from '../store/accountStore';
 import { allowNotifications, useNotificationStore } from '../store/notificationStore';
@@ -6,7 +6,6 @@ import { Banner } from './ui/Banner';
 
 /** A system asks only once, so the app waits for a tap by someone who has read what it is for. */
 export function NotificationInvite() {
-  const { t } = useTranslation();
   const wanted = accountStore.useSelected([], (user) => user?.notifyAlarms);
   const undecided = useNotificationStore(({ permission }) => permission === 'undecided');
   const allow = useBusy(allowNotifications);

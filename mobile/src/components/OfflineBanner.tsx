@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@boiler/shared/clock';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useFreshness, useOwnOutage, type Outage } from '../hooks/useFreshness';
 import { useNow } from '../hooks/useNow';
 import { useDevice } from '../store/deviceStore';
@@ -21,7 +21,6 @@ export function OfflineBanner({ deviceId }: { deviceId?: string }) {
 }
 
 function OwnOutageBanner({ lastUpdate }: { lastUpdate?: string }) {
-  const { t } = useTranslation();
   const outage = useOwnOutage();
   if (!outage) return null;
   const detail = t(`freshness.${outage}.detail`);
@@ -36,7 +35,6 @@ function OwnOutageBanner({ lastUpdate }: { lastUpdate?: string }) {
 }
 
 function DeviceOutageBanner({ deviceId }: { deviceId: string }) {
-  const { t } = useTranslation();
   const { state, since } = useFreshness(deviceId);
   const timeZone = useDevice(deviceId)?.timeZone;
   const now = useNow(MINUTE_MS);

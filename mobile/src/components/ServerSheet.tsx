@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { changeServer } from '../store/sessionStore';
 import { serverAddressSchema } from '../utils/serverAddress';
 import { EditSheet } from './EditSheet';
 
 export function ServerSheet({ address, onClose }: { address: string; onClose: () => void }) {
-  const { t } = useTranslation();
   return (
     <EditSheet
       title={t('signIn.changeServer')}

@@ -1,6 +1,6 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import { t } from 'i18next';
 import { useEffect, useState, type ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, type ViewStyle } from 'react-native';
 import { DeviceTabBar } from '../components/DeviceTabBar';
 import { LivePill } from '../components/LivePill';
@@ -32,7 +32,6 @@ const NEVER_SCROLLED = Platform.select({ web: { overflow: 'clip' } }) as ViewSty
 
 export function DeviceTabs({ route, navigation }: ScreenProps<'Device'>) {
   const { deviceId } = route.params;
-  const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const [swiping, setSwiping] = useState(false);
   const name = deviceStore.useSelected([], (all) => all?.find(({ id }) => id === deviceId)?.name);

@@ -2,8 +2,8 @@ import { MINUTE_MS } from '@boiler/shared/clock';
 import type { Device } from '@boiler/shared/contract/device';
 import { eventKindSchema, type DeviceEvent } from '@boiler/shared/contract/event';
 import { FlashList } from '@shopify/flash-list';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlarmsToClear } from '../components/alarms/AlarmsToClear';
@@ -31,7 +31,6 @@ export function AlarmsScreen({ deviceId }: TabProps) {
 }
 
 function AlarmsAndHistory({ device }: { device: Device }) {
-  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const now = useNow(MINUTE_MS);
   const readerId = useAccount().data?.id;

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { InlineError } from '../components/InlineError';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { AccountGroup } from '../components/settings/AccountGroup';
@@ -16,7 +16,6 @@ import { accountStore, deleteAccount, useAccount } from '../store/accountStore';
 import { appVersion, signOut } from '../store/sessionStore';
 
 export function AppSettingsScreen() {
-  const { t } = useTranslation();
   const { data: user, loading, failure } = useAccount();
   const editable = useOwnOutage() === null;
   const signingOut = useBusy(signOut);

@@ -1,6 +1,6 @@
 import { reportIntervalSchema, type ControllerSettings } from '@boiler/shared/contract/device';
 import { may } from '@boiler/shared/rules/permissions';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { MissingDevice } from '../components/MissingDevice';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { ChoiceRow } from '../components/ui/ChoiceRow';
@@ -20,7 +20,6 @@ import { DASH } from '../utils/format';
 
 export function CloudSettingsScreen({ route, navigation }: ScreenProps<'CloudSettings'>) {
   const { deviceId } = route.params;
-  const { t } = useTranslation();
   const device = useDevice(deviceId);
   const refusal = useRefusal(deviceId, 'settings');
   const { state } = useFreshness(deviceId);

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { ModeChoice } from '../components/control/ModeChoice';
 import { PowerCard } from '../components/control/PowerCard';
 import { SetpointCard } from '../components/control/SetpointCard';
@@ -13,7 +13,6 @@ import { statusStore, useStatus } from '../store/statusStore';
 import type { TabProps } from '../types/navigation.types';
 
 export function ControlScreen({ deviceId }: TabProps) {
-  const { t } = useTranslation();
   const device = useDevice(deviceId);
   const { data: status, loading, failure } = useStatus(deviceId);
   const { live } = useFreshness(deviceId);

@@ -1,6 +1,6 @@
 import { redone, undone } from '@boiler/shared/schedule/draft';
 import type { Day } from '@boiler/shared/schedule/wallTime';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { AddInterval } from '../components/dayEditor/AddInterval';
 import { EditorFooter } from '../components/dayEditor/EditorFooter';
 import { IntervalList } from '../components/dayEditor/IntervalList';
@@ -43,7 +43,6 @@ interface Props {
 }
 
 function Editor({ week, day, onShowDay }: Props) {
-  const { t } = useTranslation();
   const editor = useDayEditor(week, day, onShowDay);
   const { reveal, pageProps } = useReveal();
   const { key, device, draft, readOnly } = week;

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { RefreshControl } from 'react-native';
 import { InlineError } from '../components/InlineError';
 import { NotificationInvite } from '../components/NotificationInvite';
@@ -22,7 +22,6 @@ function refreshAll() {
 }
 
 export function DeviceListScreen({ navigation }: ScreenProps<'DeviceList'>) {
-  const { t } = useTranslation();
   const { data: devices, loading, failure } = useDevices();
   const pull = useBusy(refreshAll);
 

@@ -1,5 +1,5 @@
 import { may } from '@boiler/shared/rules/permissions';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { MissingDevice } from '../components/MissingDevice';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { ControllerGroup } from '../components/settings/ControllerGroup';
@@ -15,7 +15,6 @@ import { removeDevice, useDevice } from '../store/deviceStore';
 import type { ScreenProps } from '../types/navigation.types';
 
 export function DeviceSettingsScreen({ route, navigation }: ScreenProps<'DeviceSettings'>) {
-  const { t } = useTranslation();
   const device = useDevice(route.params.deviceId);
   const editable = useRefusal(route.params.deviceId, 'settings') === undefined;
   if (!device) return <MissingDevice />;

@@ -1,7 +1,7 @@
 import type { Device } from '@boiler/shared/contract/device';
 import type { PairingRequest } from '@boiler/shared/contract/pairing';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IdentifyStep } from '../components/pairing/IdentifyStep';
 import { WaitStep } from '../components/pairing/WaitStep';
 import { WifiStep } from '../components/pairing/WifiStep';
@@ -15,7 +15,6 @@ type Progress =
   | { step: 2 | 3; request: PairingRequest };
 
 export function PairingScreen({ route, navigation }: ScreenProps<'Pairing'>) {
-  const { t } = useTranslation();
   const [progress, setProgress] = useState<Progress>({ step: 1 });
   const header = (
     <ScreenHeader

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadFailure } from '../components/LoadFailure';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { ConsumptionCard } from '../components/pellets/ConsumptionCard';
@@ -16,7 +16,6 @@ import { consumptionStore, pelletStore, refillStore, refreshPellets } from '../s
 import type { TabProps } from '../types/navigation.types';
 
 export function PelletsScreen({ deviceId }: TabProps) {
-  const { t } = useTranslation();
   const device = useDevice(deviceId);
   const refusal = useRefusal(deviceId, 'refill');
   const level = pelletStore.useEntry(deviceId);

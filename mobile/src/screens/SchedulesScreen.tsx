@@ -1,7 +1,7 @@
 import { CIRCUITS, type Circuit } from '@boiler/shared/contract/common';
 import { isEmptyWeek } from '@boiler/shared/schedule/edit';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { ActiveOverride } from '../components/schedule/ActiveOverride';
 import { CircuitNotices } from '../components/schedule/CircuitNotices';
@@ -20,7 +20,6 @@ import type { TabProps } from '../types/navigation.types';
 const CIRCUIT_ICONS = { ch: 'home', dhw: 'droplet' } as const;
 
 export function SchedulesScreen({ deviceId }: TabProps) {
-  const { t } = useTranslation();
   const [circuit, setCircuit] = useState<Circuit>('ch');
   const editor = useWeekEditor({ deviceId, circuit });
   const other = useWeekEditor({ deviceId, circuit: circuit === 'ch' ? 'dhw' : 'ch' });

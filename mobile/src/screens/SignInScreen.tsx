@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ServerSheet } from '../components/ServerSheet';
@@ -15,7 +15,6 @@ import { waitingInvitation } from '../store/shareStore';
 import { colors, radius, size, space, tint } from '../theme';
 
 export function SignInScreen() {
-  const { t } = useTranslation();
   const { failure, server } = useSessionStore();
   const attempt = useBusy(signIn);
   const [changingServer, setChangingServer] = useState(false);

@@ -1,6 +1,6 @@
 import type { Series } from '@boiler/shared/status/series';
+import { t } from 'i18next';
 import { useDeferredValue, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { HistoryCard } from '../components/history/HistoryCard';
@@ -29,7 +29,6 @@ import { colors, size, space } from '../theme';
 import type { TabProps } from '../types/navigation.types';
 
 function NoReadings({ deviceId }: TabProps) {
-  const { t } = useTranslation();
   const { loading, failure } = useStatus(deviceId);
   if (loading) return <Spinner />;
   if (failure)

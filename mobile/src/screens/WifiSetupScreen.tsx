@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@boiler/shared/clock';
 import { may } from '@boiler/shared/rules/permissions';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MissingDevice } from '../components/MissingDevice';
 import { WaitStep } from '../components/pairing/WaitStep';
 import { WifiStep } from '../components/pairing/WifiStep';
@@ -18,7 +18,6 @@ const JOINING_MS = 5 * SECOND_MS;
 
 /** Pairing's last two steps, for a controller that is paired already. It may well be offline. */
 export function WifiSetupScreen({ route, navigation }: ScreenProps<'WifiSetup'>) {
-  const { t } = useTranslation();
   const device = useDevice(route.params.deviceId);
   const [sent, setSent] = useState<{ code: string; at: number }>();
   if (!device) return <MissingDevice />;

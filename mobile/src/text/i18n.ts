@@ -1,5 +1,4 @@
 import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { catalogue } from './catalogue';
 
 declare module 'i18next' {
@@ -8,7 +7,7 @@ declare module 'i18next' {
   }
 }
 
-void i18next.use(initReactI18next).init({
+void i18next.init({
   lng: 'en',
   resources: { en: { translation: catalogue } },
   initAsync: false,

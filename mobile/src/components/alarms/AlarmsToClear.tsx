@@ -1,5 +1,5 @@
 import type { Device } from '@boiler/shared/contract/device';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useFreshness } from '../../hooks/useFreshness';
 import { alarmStore, useActiveAlarms } from '../../store/alarmStore';
 import { colors } from '../../theme';
@@ -10,7 +10,6 @@ import { ListRow } from '../ui/ListRow';
 import { ClearButton } from './ClearButton';
 
 export function AlarmsToClear({ device }: { device: Device }) {
-  const { t } = useTranslation();
   const { live } = useFreshness(device.id);
   const { data: alarms, failure } = useActiveAlarms(device.id);
 

@@ -1,6 +1,6 @@
 import type { Alarm } from '@boiler/shared/contract/alarm';
 import type { Device } from '@boiler/shared/contract/device';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useFreshness } from '../../hooks/useFreshness';
 import { sendCommand, useRequested } from '../../store/commandStore';
 import { refusalText } from '../../utils/refusalText';
@@ -8,7 +8,6 @@ import { Button } from '../ui/Button';
 import { Note } from '../ui/Note';
 
 export function ClearButton({ device, alarm }: { device: Device; alarm: Alarm }) {
-  const { t } = useTranslation();
   const { live } = useFreshness(device.id);
   const { pending } = useRequested(device.id, 'clearAlarm', alarm.id);
 

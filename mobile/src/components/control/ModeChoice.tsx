@@ -1,6 +1,6 @@
 import { controlModeSchema, type ControlMode } from '@boiler/shared/contract/status';
 import { may } from '@boiler/shared/rules/permissions';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { sendCommand, useRequested } from '../../store/commandStore';
 import { refusalText } from '../../utils/refusalText';
 import { ChoiceRow } from '../ui/ChoiceRow';
@@ -12,7 +12,6 @@ import { WaitingLine } from './WaitingLine';
 const ICONS: Record<ControlMode, IconName> = { auto: 'calendar', manual: 'sliders', summer: 'sun' };
 
 export function ModeChoice({ device, status, live }: ControlProps) {
-  const { t } = useTranslation();
   const { payload, pending } = useRequested(device.id, 'controlMode');
   const chosen = payload?.mode ?? status.controlMode;
   const permitted = may(device.role, 'controlMode');

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { sendCommand, useRequested } from '../../store/commandStore';
 import { colors, space } from '../../theme';
@@ -9,7 +9,6 @@ import type { ControlProps } from './control.types';
 import { WaitingLine } from './WaitingLine';
 
 export function PowerCard({ device, status, live }: ControlProps) {
-  const { t } = useTranslation();
   const { payload, pending } = useRequested(device.id, 'power');
   const on = payload?.on ?? status.boilerOn;
   const flip = { type: 'power', payload: { on: !on } } as const;

@@ -1,7 +1,7 @@
 import type { Circuit } from '@boiler/shared/contract/common';
 import { clamp, SETPOINT_LIMITS_C, setpointRange } from '@boiler/shared/rules/ranges';
 import { shownSetpoint } from '@boiler/shared/rules/units';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useTempUnit } from '../../store/accountStore';
@@ -32,7 +32,6 @@ export function SetpointCard({
   live,
   circuit,
 }: ControlProps & { circuit: Circuit }) {
-  const { t } = useTranslation();
   const unit = useTempUnit();
   const fontScale = useFontScale();
   const type = COMMAND_TYPES[circuit];

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../theme';
 import { Row } from '../ui/Row';
@@ -7,7 +7,6 @@ import { Text } from '../ui/Text';
 
 /** Shown from the tap until the controller has answered. */
 export function WaitingLine({ action }: { action: string }) {
-  const { t } = useTranslation();
   return (
     <Row>
       <Spinner label={action} color={colors.warning} />

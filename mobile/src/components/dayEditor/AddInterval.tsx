@@ -1,6 +1,6 @@
 import { MAX_INTERVALS_A_DAY } from '@boiler/shared/contract/limits';
 import { hasRoom } from '@boiler/shared/schedule/edit';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import type { DayEditor } from '../../hooks/useDayEditor';
 import { colors, radius, size, space } from '../../theme';
@@ -16,7 +16,6 @@ function hintFor({ intervals, proposed }: DayEditor) {
 }
 
 export function AddInterval({ editor }: { editor: DayEditor }) {
-  const { t } = useTranslation();
   const { intervals, proposed } = editor;
   const { gapC, unit } = editor.week.scale;
   const max = MAX_INTERVALS_A_DAY;

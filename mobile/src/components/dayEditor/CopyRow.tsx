@@ -1,5 +1,5 @@
 import { intervalsOn, type Day } from '@boiler/shared/schedule/wallTime';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DayEditor } from '../../hooks/useDayEditor';
 import { useFontScale } from '../../hooks/useFontScale';
@@ -19,7 +19,6 @@ const NAME_WIDTH = 40;
 const useDayColumn = () => ({ width: BOX + space.lg + NAME_WIDTH * Math.min(useFontScale(), 2) });
 
 export function CopyHeads() {
-  const { t } = useTranslation();
   return (
     <Row aria-hidden gap={space.sm} style={styles.heads}>
       <View style={useDayColumn()} />
@@ -39,7 +38,6 @@ interface Props {
 
 /** One day of the copy's preview: what it holds, and what it would hold. */
 export function CopyRow({ editor, day, checked, onToggle }: Props) {
-  const { t } = useTranslation();
   const { draft, scale } = editor.week;
   const intervals = intervalsOn(draft.days, day);
   const isSource = day === editor.day;

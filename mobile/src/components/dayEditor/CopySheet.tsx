@@ -1,7 +1,7 @@
 import { copyDay, inTimeOrder } from '@boiler/shared/schedule/edit';
 import { DAYS, WEEKDAYS, WEEKEND, type Day } from '@boiler/shared/schedule/wallTime';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DayEditor } from '../../hooks/useDayEditor';
 import { showToast } from '../../store/toastStore';
@@ -20,7 +20,6 @@ const GROUPS = [
 ] as const;
 
 export function CopySheet({ editor, onClose }: { editor: DayEditor; onClose: () => void }) {
-  const { t } = useTranslation();
   const { day: source } = editor;
   const targetsIn = (days: readonly Day[]) =>
     DAYS.filter((day) => days.includes(day) && day !== source);

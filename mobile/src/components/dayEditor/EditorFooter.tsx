@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { DayEditor } from '../../hooks/useDayEditor';
 import { useLayout } from '../../hooks/useLayout';
@@ -10,7 +10,6 @@ import { Row } from '../ui/Row';
 import { CopySheet } from './CopySheet';
 
 export function EditorFooter({ editor }: { editor: DayEditor }) {
-  const { t } = useTranslation();
   const { largeText } = useLayout();
   const [copying, setCopying] = useState(false);
   const { week, faults, typing } = editor;

@@ -1,8 +1,8 @@
 import { fixesFor, type Fix, type FixKind } from '@boiler/shared/schedule/fixes';
 import type { Fault } from '@boiler/shared/schedule/validate';
 import { dayAfter, toWallTime, type Day } from '@boiler/shared/schedule/wallTime';
+import { t } from 'i18next';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { DayEditor } from '../../hooks/useDayEditor';
@@ -38,7 +38,6 @@ function resultText({ kind, result }: Fix, day: Day): string {
 
 /** Names a fault, and offers each way out of it with the times that it would give. */
 export function FaultCard({ editor, fault }: { editor: DayEditor; fault: Fault }) {
-  const { t } = useTranslation();
   const { draft, scale, readOnly } = editor.week;
   const { start, end } = 'span' in fault ? fault.span : { start: 0, end: 0 };
 

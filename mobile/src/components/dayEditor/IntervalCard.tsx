@@ -2,8 +2,8 @@ import type { Interval } from '@boiler/shared/contract/schedule';
 import { clamp, isWithin } from '@boiler/shared/rules/ranges';
 import { canScald, SCALDING_ABOVE_C } from '@boiler/shared/schedule/hotWater';
 import { faultyEdges } from '@boiler/shared/schedule/validate';
+import { t } from 'i18next';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DayEditor } from '../../hooks/useDayEditor';
 import type { Reveal } from '../../hooks/useReveal';
@@ -54,7 +54,6 @@ export function IntervalCard({ reveal, ...props }: IntervalProps & { reveal: Rev
 }
 
 function Advice({ editor, interval: { setC } }: IntervalProps) {
-  const { t } = useTranslation();
   const { range, unit } = editor.week.scale;
   const shown = (celsius: number) => setpointText(celsius, unit);
   const isClamped = !isWithin(setC, range);

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@boiler/shared/clock';
 import { INTERVAL_RANGE_C } from '@boiler/shared/contract/limits';
 import { lengthOf } from '@boiler/shared/schedule/edit';
 import { spanOf, type Edge } from '@boiler/shared/schedule/wallTime';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { PARTS } from '../../hooks/useTypedEntry';
 import { colors, size, space } from '../../theme';
@@ -17,7 +17,6 @@ import type { IntervalProps } from './IntervalCard';
 import { PartField } from './PartField';
 
 export function IntervalForm({ faulty, ...props }: IntervalProps & { faulty: Edge[] }) {
-  const { t } = useTranslation();
   const { editor, interval, index } = props;
   const { unit } = editor.week.scale;
   const minutes = lengthOf(spanOf(interval));

@@ -1,6 +1,6 @@
 import { placedInTimeOrder } from '@boiler/shared/schedule/edit';
 import { placesIn, type Fault } from '@boiler/shared/schedule/validate';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DayEditor } from '../../hooks/useDayEditor';
 import type { Reveal } from '../../hooks/useReveal';
@@ -12,7 +12,6 @@ import { FaultCard } from './FaultCard';
 import { IntervalCard } from './IntervalCard';
 
 export function IntervalList({ editor, reveal }: { editor: DayEditor; reveal: Reveal }) {
-  const { t } = useTranslation();
   const rows = placedInTimeOrder(editor.intervals);
   if (rows.length === 0) return null;
 

@@ -1,6 +1,6 @@
 import { clamp } from '@boiler/shared/rules/ranges';
 import { EDGES, type Edge } from '@boiler/shared/schedule/wallTime';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, size, space, waterColor } from '../../theme';
 import { setpointText, spokenSetpoint } from '../../utils/format';
@@ -22,7 +22,6 @@ export function IntervalSummary({
   index,
   faulty,
 }: IntervalProps & { faulty: Edge[] }) {
-  const { t } = useTranslation();
   const { scale, readOnly } = editor.week;
   const swatch = { backgroundColor: waterColor(clamp(interval.setC, scale.range)) };
 

@@ -1,6 +1,6 @@
 import { clamp } from '@boiler/shared/rules/ranges';
 import { describeSpan, type Span } from '@boiler/shared/schedule/wallTime';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, radius } from '../../theme';
 import { boxOf } from '../../utils/barLayout';
@@ -14,7 +14,6 @@ interface Props {
 
 /** Fills in each overlap, and names the first. The cards below name them all. */
 export function OverlapMarks({ overlaps, barWidth }: Props) {
-  const { t } = useTranslation();
   const { lettering, height, widthFor } = usePillMetrics();
   const [first] = overlaps;
   if (!first) return null;

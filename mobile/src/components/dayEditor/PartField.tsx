@@ -1,7 +1,7 @@
 import { INTERVAL_RANGE_C } from '@boiler/shared/contract/limits';
 import { stepped } from '@boiler/shared/schedule/edit';
 import { MINUTES_A_DAY, toMinutes } from '@boiler/shared/schedule/wallTime';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Part } from '../../hooks/useTypedEntry';
 import { colors, radius, space } from '../../theme';
@@ -24,7 +24,6 @@ interface Props extends IntervalProps {
 
 /** One of an interval's three values: typed, stepped by its buttons, or adjusted by screen reader. */
 export function PartField({ editor, interval, index, part, faulty }: Props) {
-  const { t } = useTranslation();
   const { typing } = editor;
   const { unit } = editor.week.scale;
   const typed = typing.fields[part];

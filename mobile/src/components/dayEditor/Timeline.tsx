@@ -2,7 +2,7 @@ import { clamp } from '@boiler/shared/rules/ranges';
 import { lengthOf } from '@boiler/shared/schedule/edit';
 import { placesIn } from '@boiler/shared/schedule/validate';
 import { spanOf } from '@boiler/shared/schedule/wallTime';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { DayEditor } from '../../hooks/useDayEditor';
@@ -22,7 +22,6 @@ const HOUR_TICKS = Array.from({ length: 25 }, (_, hour) => hour);
 
 /** The day drawn large, for dragging. The rows below it can do all that it can. */
 export function Timeline({ editor }: { editor: DayEditor }) {
-  const { t } = useTranslation();
   const { width, onLayout } = useWidth();
   const pill = usePillMetrics();
   const { gesture, held, dragged } = useTimelineGestures(editor, { left: space.xl, width });

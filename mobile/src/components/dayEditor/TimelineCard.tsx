@@ -1,5 +1,5 @@
 import { dayAfter } from '@boiler/shared/schedule/wallTime';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import type { DayEditor } from '../../hooks/useDayEditor';
 import { useLayout } from '../../hooks/useLayout';
@@ -14,7 +14,6 @@ import { Touchable } from '../ui/Touchable';
 import { Timeline } from './Timeline';
 
 export function TimelineCard({ editor }: { editor: DayEditor }) {
-  const { t } = useTranslation();
   const { largeText } = useLayout();
   return (
     <Card flush>
@@ -34,7 +33,6 @@ export function TimelineCard({ editor }: { editor: DayEditor }) {
 }
 
 function NeighbourDay({ editor, side }: { editor: DayEditor; side: 'previous' | 'next' }) {
-  const { t } = useTranslation();
   const isNext = side === 'next';
   const day = dayAfter(editor.day, isNext ? 1 : -1);
   return (

@@ -1,7 +1,7 @@
 import { timeTicks, type ChartSpan } from '@boiler/shared/status/chartAxes';
 import type { Period } from '@boiler/shared/status/timeline';
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFontScale } from '../../hooks/useFontScale';
 import { colors, typeScale } from '../../theme';
@@ -85,7 +85,6 @@ export const TimeLabels = memo(function TimeLabels({
 
 /** Names each outage that is wide enough to hold the words. The legend names the rest. */
 export function OutageLabels({ plot, outages }: { plot: Plot; outages: Period[] }) {
-  const { t } = useTranslation();
   const { letter } = useLabelSize();
   const text = t('status.chart.noData');
   return outages

@@ -2,8 +2,8 @@ import type { History, HistoryPoint } from '@boiler/shared/contract/history';
 import { CHART_SPANS_MS, type ChartSpan } from '@boiler/shared/status/chartAxes';
 import { valueIn, type Series } from '@boiler/shared/status/series';
 import { silences } from '@boiler/shared/status/timeline';
+import { t } from 'i18next';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useBoilerCalendar } from '../../hooks/useBoilerCalendar';
@@ -34,7 +34,6 @@ interface Props extends PartProps {
 }
 
 export function Chart({ deviceId, stale, history, span, series, points }: Props) {
-  const { t } = useTranslation();
   const unit = useTempUnit();
   const { timeZone, momentOf } = useBoilerCalendar(deviceId);
   const gutter = useLabelSize().letter * GUTTER_LETTERS;

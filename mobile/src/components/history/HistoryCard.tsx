@@ -1,8 +1,8 @@
 import { offsetAt } from '@boiler/shared/schedule/wallClock';
 import { CHART_SPANS_MS, type ChartSpan } from '@boiler/shared/status/chartAxes';
 import { valueIn, type Series } from '@boiler/shared/status/series';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBoilerCalendar } from '../../hooks/useBoilerCalendar';
 import { useLayout } from '../../hooks/useLayout';
@@ -22,7 +22,6 @@ const SPANS = Object.keys(CHART_SPANS_MS) as ChartSpan[];
 const BODY_HEIGHT = 284;
 
 function Body({ span, series, ...part }: PartProps & { span: ChartSpan; series: Series }) {
-  const { t } = useTranslation();
   const { data: history, failure } = historyStore.useEntry(part.deviceId, span);
   const [first, ...later] = history?.points.filter((each) => valueIn(each, series) !== null) ?? [];
   if (history && first) {
@@ -42,7 +41,6 @@ function Body({ span, series, ...part }: PartProps & { span: ChartSpan; series: 
 }
 
 export function HistoryCard({ series, onChart, ...part }: ChartingProps & { series: Series }) {
-  const { t } = useTranslation();
   const { largeText } = useLayout();
   const { timeZone, today } = useBoilerCalendar(part.deviceId);
   const [span, setSpan] = useState<ChartSpan>('day');

@@ -1,6 +1,6 @@
 import type { History } from '@boiler/shared/contract/history';
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 import { MODE_LOOK } from '../../constants/modes';
@@ -37,7 +37,6 @@ interface Props {
 
 /** Names only what the chart now holds. */
 export const Legend = memo(function Legend({ history, hasTarget, hasOutage, stale }: Props) {
-  const { t } = useTranslation();
   return (
     <Row aria-hidden gap={space.lg} style={styles.legend}>
       {hasTarget && (

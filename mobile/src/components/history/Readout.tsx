@@ -1,6 +1,6 @@
 import type { HistoryPoint } from '@boiler/shared/contract/history';
 import { valueIn, type Series } from '@boiler/shared/status/series';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTempUnit } from '../../store/accountStore';
 import { colors, size, space } from '../../theme';
@@ -19,7 +19,6 @@ interface ExtremesProps {
 }
 
 export function Extremes({ points, series, stale }: ExtremesProps) {
-  const { t } = useTranslation();
   const unit = useTempUnit();
   const values = points.flatMap((point) => valueIn(point, series) ?? []);
   const said = (say: typeof seriesText) =>
@@ -47,7 +46,6 @@ interface ReadoutProps {
 }
 
 export function Readout({ time, value, detail, onClose }: ReadoutProps) {
-  const { t } = useTranslation();
   return (
     <Row>
       <View accessible style={[styles.lines, styles.besideButton]}>

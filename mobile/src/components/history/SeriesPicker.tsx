@@ -1,6 +1,6 @@
 import { ALL_SERIES, valueIn, type Series } from '@boiler/shared/status/series';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { statusStore } from '../../store/statusStore';
 import { colors, size, space } from '../../theme';
@@ -19,7 +19,6 @@ interface Props {
 
 /** The chart's title, which opens a list of all that this boiler measures. */
 export function SeriesPicker({ deviceId, series, onChoose }: Props) {
-  const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
   const measured = statusStore.useSelected([deviceId], (snapshot) =>
     ALL_SERIES.filter((each) => each === series || (snapshot && valueIn(snapshot, each) !== null)),

@@ -1,9 +1,9 @@
 import type { Device } from '@boiler/shared/contract/device';
 import { pairingRequestSchema, type PairingRequest } from '@boiler/shared/contract/pairing';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { claimController } from '../../store/pairingStore';
 import { asFailure, type Failure } from '../../utils/failure';
 import { InlineError } from '../InlineError';
@@ -20,7 +20,6 @@ interface Props {
 }
 
 export function IdentifyStep({ header, typed, refusal, onClaimed }: Props) {
-  const { t } = useTranslation();
   const [failure, setFailure] = useState(refusal);
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(pairingRequestSchema),

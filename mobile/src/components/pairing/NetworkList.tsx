@@ -1,5 +1,5 @@
 import type { WifiNetwork } from '@boiler/shared/contract/wifiSetup';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Note } from '../ui/Note';
 import { RowGroup } from '../ui/RowGroup';
@@ -19,7 +19,6 @@ interface Props {
 }
 
 export function NetworkList({ networks, chosen, onChoose }: Props) {
-  const { t } = useTranslation();
   if (networks.length === 0) return <Note tone="warning" text={t('pairing.wifi.none')} />;
 
   return (

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@boiler/shared/clock';
 import type { Device } from '@boiler/shared/contract/device';
 import type { PairingRequest } from '@boiler/shared/contract/pairing';
+import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { awaitOnline, ONLINE_WAIT_MS } from '../../store/pairingStore';
 import { colors } from '../../theme';
@@ -25,7 +25,6 @@ interface Props {
 }
 
 export function WaitStep({ header, request, since, ...on }: Props) {
-  const { t } = useTranslation();
   const [waiting, setWaiting] = useState(true);
 
   const wait = useEffectEvent((signal: AbortSignal) =>
@@ -70,7 +69,6 @@ export function WaitStep({ header, request, since, ...on }: Props) {
 }
 
 function Countdown() {
-  const { t } = useTranslation();
   const now = useNow();
   const [endsAt] = useState(now + ONLINE_WAIT_MS);
   return (

@@ -1,7 +1,7 @@
 import { hotspotName } from '@boiler/shared/contract/wifiSetup';
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useBusy } from '../../hooks/useSubmit';
 import { useWifiSetup } from '../../hooks/useWifiSetup';
 import { InlineError } from '../InlineError';
@@ -22,7 +22,6 @@ interface Props {
 }
 
 export function WifiStep({ header, serial, code, onSent, onSkip }: Props) {
-  const { t } = useTranslation();
   const { form, networks, failure, next } = useWifiSetup(serial, code, onSent);
   const { control, formState } = form;
   const ssid = useWatch({ control, name: 'ssid' });

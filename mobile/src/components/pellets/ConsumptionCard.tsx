@@ -2,8 +2,8 @@ import { MINUTE_MS } from '@boiler/shared/clock';
 import type { Device } from '@boiler/shared/contract/device';
 import type { Pellets } from '@boiler/shared/contract/pellets';
 import { dateIn } from '@boiler/shared/rules/calendar';
+import { t } from 'i18next';
 import { lazy, Suspense, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { consumptionStore } from '../../store/pelletStore';
@@ -18,7 +18,6 @@ import { Text } from '../ui/Text';
 import { consumptionBars, type Bar, type Period } from './consumptionBars';
 
 function ChartUnavailable() {
-  const { t } = useTranslation();
   return <Note text={t('pellets.use.chartUnavailable')} />;
 }
 
@@ -28,7 +27,6 @@ const BarChart = lazy(() => import('./BarChart').catch(() => ({ default: ChartUn
 const CHART_HEIGHT = 140;
 
 export function ConsumptionCard({ device, pellets }: { device: Device; pellets: Pellets }) {
-  const { t } = useTranslation();
   const [period, setPeriod] = useState<Period>('daily');
   const { data: days = [], loading } = consumptionStore.useEntry(device.id);
   const today = dateIn(device.timeZone, useNow(MINUTE_MS));
@@ -70,7 +68,6 @@ export function ConsumptionCard({ device, pellets }: { device: Device; pellets: 
 }
 
 function Bars({ bars }: { bars: Bar[] }) {
-  const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const spoken = bars.flatMap(({ name, kg }) => (kg === null ? [] : `${name} ${kgText(kg)}`));
 

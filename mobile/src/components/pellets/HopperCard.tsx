@@ -1,7 +1,7 @@
 import type { Device } from '@boiler/shared/contract/device';
 import type { Pellets } from '@boiler/shared/contract/pellets';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../theme';
 import { kgText } from '../../utils/format';
@@ -17,7 +17,6 @@ interface Props {
 }
 
 export function HopperCard({ device, pellets, action }: Props) {
-  const { t } = useTranslation();
   const { stockKg, levelPct: percent, daysLeft, source, low } = pellets;
 
   if (stockKg === null || percent === null) {

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFreshness } from '../../hooks/useFreshness';
 import { useTabs } from '../../hooks/useTabs';
 import { pelletStore } from '../../store/pelletStore';
@@ -11,7 +11,6 @@ import { supplyText } from './pelletWords';
 
 /** One line on Status, which leads to the Pellets tab. */
 export const PelletLine = memo(function PelletLine({ deviceId }: { deviceId: string }) {
-  const { t } = useTranslation();
   const tabs = useTabs();
   const { live } = useFreshness(deviceId);
   const { data: pellets } = pelletStore.useEntry(deviceId);

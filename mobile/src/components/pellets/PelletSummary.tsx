@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { pelletStore } from '../../store/pelletStore';
 import { Note } from '../ui/Note';
 import { supplyText } from './pelletWords';
 
 function usePelletSummary(deviceId: string) {
-  const { t } = useTranslation();
   return pelletStore.useSelected([deviceId], (pellets) => {
     if (!pellets || pellets.levelPct === null) return undefined;
     const supply = supplyText(pellets);

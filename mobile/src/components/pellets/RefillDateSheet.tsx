@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@boiler/shared/clock';
 import type { Device } from '@boiler/shared/contract/device';
 import { instantIn } from '@boiler/shared/rules/calendar';
 import { wallClockAt } from '@boiler/shared/schedule/wallClock';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useNow } from '../../hooks/useNow';
 import { calendarText, dayText } from '../../utils/format';
 import { EditSheet } from '../EditSheet';
@@ -26,7 +26,6 @@ interface Props {
 }
 
 export function RefillDateSheet({ device, date, onChoose, onClose }: Props) {
-  const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
   const today = wallClockAt(now, device.timeZone).date;
   const dateBefore = (days: number) => calendarText(today - days, 'yyyy-MM-dd');

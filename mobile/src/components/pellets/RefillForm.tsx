@@ -3,9 +3,9 @@ import type { Device } from '@boiler/shared/contract/device';
 import { parseKilograms } from '@boiler/shared/rules/typedInput';
 import { roundTo } from '@boiler/shared/rules/units';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
@@ -33,7 +33,6 @@ interface Props {
 }
 
 export function RefillForm({ device, refusal, levelIsSensed }: Props) {
-  const { t } = useTranslation();
   const { bagSizeKg, hopperCapacityKg } = device;
   const now = useNow(MINUTE_MS);
   const [date, setDate] = useState<RefillDate>();

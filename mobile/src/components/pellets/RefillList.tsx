@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@boiler/shared/clock';
 import type { Device } from '@boiler/shared/contract/device';
 import type { Refill } from '@boiler/shared/contract/pellets';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { deleteRefill, refillStore } from '../../store/pelletStore';
 import { colors } from '../../theme';
@@ -16,7 +16,6 @@ const ROWS_AT_FIRST = 5;
 const ROWS_MORE = 20;
 
 export function RefillList({ device, editable }: { device: Device; editable: boolean }) {
-  const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
   const { data: refills = [] } = refillStore.useEntry(device.id);
   const [shown, setShown] = useState(ROWS_AT_FIRST);

@@ -1,5 +1,5 @@
 import type { Device } from '@boiler/shared/contract/device';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { v4 as uuid } from 'uuid';
 import { logRefill } from '../../store/pelletStore';
 import { showToast } from '../../store/toastStore';
@@ -8,8 +8,6 @@ import { EditSheet } from '../EditSheet';
 import { amountSchema } from './refillSchemas';
 
 export function SetLevelSheet({ device, onClose }: { device: Device; onClose: () => void }) {
-  const { t } = useTranslation();
-
   async function setLevel(kg: number) {
     await logRefill(device.id, { id: uuid(), kg, setsLevel: true });
     showToast({ tone: 'success', message: t('pellets.refills.levelSet', { kg: kgText(kg) }) });

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@boiler/shared/clock';
 import { isSwitchedOff } from '@boiler/shared/schedule/target';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useNow } from '../../hooks/useNow';
 import { useOverride } from '../../hooks/useOverride';
 import type { WeekEditor } from '../../hooks/useWeekEditor';
@@ -11,7 +11,6 @@ import { boilerTimeText, overrideName } from '../../utils/scheduleText';
 import { ActionNotice } from './ActionNotice';
 
 export function ActiveOverride({ editor }: { editor: WeekEditor }) {
-  const { t } = useTranslation();
   const { deviceId, circuit } = editor.key;
   const now = useNow(MINUTE_MS);
   const { data: status } = useStatus(deviceId);

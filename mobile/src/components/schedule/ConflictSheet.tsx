@@ -1,7 +1,7 @@
 import { merged, type Conflict } from '@boiler/shared/schedule/draft';
 import { intervalsOn, type Day } from '@boiler/shared/schedule/wallTime';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { WeekEditor } from '../../hooks/useWeekEditor';
 import { changeDraft, saveDraft } from '../../store/draftStore';
@@ -27,7 +27,6 @@ interface Props {
 
 /** Keeps the days that only one side changed, and asks about each day that both did. */
 export function ConflictSheet({ editor, conflict, onClose }: Props) {
-  const { t } = useTranslation();
   const [choices, setChoices] = useState<Partial<Record<Day, Side>>>({});
   const { key, saved, editedDays, readOnly } = editor;
   const { theirDays, contested } = conflict;
@@ -83,7 +82,6 @@ interface ChoiceProps {
 }
 
 function DayChoice({ editor, day, chosen, onChoose }: ChoiceProps) {
-  const { t } = useTranslation();
   const { draft, saved, scale } = editor;
   const question = t('schedules.conflict.bothChanged', { day: dayName(day) });
 

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { WeekEditor } from '../../hooks/useWeekEditor';
 import { conflictText } from '../../utils/scheduleText';
 import { Banner } from '../ui/Banner';
@@ -8,7 +8,6 @@ import { ConflictSheet } from './ConflictSheet';
 
 /** Why the week cannot be changed, or that someone else has changed it meanwhile. */
 export function DraftNotices({ editor }: { editor: WeekEditor }) {
-  const { t } = useTranslation();
   const [reviewing, setReviewing] = useState(false);
   const { refusal, conflict, saved, readOnly, faults } = editor;
   if (refusal !== undefined) {

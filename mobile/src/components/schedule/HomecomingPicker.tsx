@@ -1,5 +1,5 @@
 import { MINUTES_A_DAY, toWallTime } from '@boiler/shared/schedule/wallTime';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { calendarText } from '../../utils/format';
 import { Segmented } from '../ui/Segmented';
 import { StepperRow } from './StepperRow';
@@ -22,7 +22,6 @@ interface Props {
 
 /** The date and time, on the boiler's clock, at which an Away ends. */
 export function HomecomingPicker({ today, value, onChange }: Props) {
-  const { t } = useTranslation();
   const { inDays, minute } = value;
   return (
     <>

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useWidth } from '../../hooks/useWidth';
@@ -11,7 +11,6 @@ const HOURS = ['00', '06', '12', '18', '24'];
 
 /** The hours along a `DayBar` of the same width. "Now" takes the place of an hour that it meets. */
 export function HourAxis({ now }: { now?: number }) {
-  const { t } = useTranslation();
   const { width, onLayout } = useWidth();
   const textScale = Math.min(useFontScale(), DRAWN_TEXT_SCALE);
   const height = typeScale.caption.lineHeight * textScale;

@@ -1,8 +1,8 @@
 import { setpointRange } from '@boiler/shared/rules/ranges';
 import { OVERRIDE_KINDS, type OverrideKind } from '@boiler/shared/schedule/override';
 import { isSwitchedOff } from '@boiler/shared/schedule/target';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { WeekEditor } from '../../hooks/useWeekEditor';
 import { statusStore } from '../../store/statusStore';
@@ -13,7 +13,6 @@ import { OverrideSheet } from './OverrideSheet';
 const ICONS = { boost: 'zap', away: 'briefcase' } as const;
 
 export function OverrideButtons({ editor }: { editor: WeekEditor }) {
-  const { t } = useTranslation();
   const { deviceId, circuit } = editor.key;
   const [opened, setOpened] = useState<OverrideKind | null>(null);
   const isOff = statusStore.useSelected(

@@ -2,8 +2,8 @@ import { HOUR_MS, MINUTE_MS, toInstant } from '@boiler/shared/clock';
 import type { Range } from '@boiler/shared/contract/limits';
 import { proposedOverrideC, type OverrideKind } from '@boiler/shared/schedule/override';
 import { instantOf, wallClockAt } from '@boiler/shared/schedule/wallClock';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useBusy } from '../../hooks/useSubmit';
 import { useNow } from '../../hooks/useNow';
 import { useOverride } from '../../hooks/useOverride';
@@ -33,7 +33,6 @@ interface Props {
 
 /** Sets up a Boost or an Away. It stays open, with its values, until the controller accepts. */
 export function OverrideSheet({ editor, kind, limits, onClose }: Props) {
-  const { t } = useTranslation();
   const { deviceId, circuit } = editor.key;
   const { timeZone } = editor.device;
   const { unit } = editor.scale;

@@ -1,6 +1,6 @@
 import { startDraft } from '@boiler/shared/schedule/draft';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import type { WeekEditor } from '../../hooks/useWeekEditor';
@@ -14,7 +14,6 @@ import { SaveButton } from './SaveButton';
 import { SaveProgress } from './SaveProgress';
 
 export function SaveBar({ editor }: { editor: WeekEditor }) {
-  const { t } = useTranslation();
   const { largeText } = useLayout();
   const [discarding, setDiscarding] = useState(false);
   const buttonStyle = largeText ? styles.halfWidth : styles.button;

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { WeekEditor } from '../../hooks/useWeekEditor';
 import { isUnderWay, saveDraft } from '../../store/draftStore';
@@ -14,7 +14,6 @@ interface Props {
 }
 
 export function SaveButton({ editor, typing, style }: Props) {
-  const { t } = useTranslation();
   const [reviewing, setReviewing] = useState(false);
   const { key, editedDays, faults, conflict, save, readOnly } = editor;
   const isBlocked = readOnly || faults.length > 0 || typing?.hasProblem;

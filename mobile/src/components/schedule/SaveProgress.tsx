@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import type { WeekEditor } from '../../hooks/useWeekEditor';
 import type { SaveState } from '../../store/draftStore';
@@ -16,7 +16,6 @@ const STATE_COLORS: Record<SaveState, string> = {
 };
 
 function useProgress({ save, editedDays, faults }: WeekEditor) {
-  const { t } = useTranslation();
   // Days edited while a save was under way are news, and that the save went well is not.
   const state = save === 'confirmed' && editedDays.length > 0 ? undefined : save;
   if (state) {

@@ -1,6 +1,6 @@
 import { STARTERS, starterWeek } from '@boiler/shared/schedule/starters';
 import { intervalsOn } from '@boiler/shared/schedule/wallTime';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import type { WeekEditor } from '../../hooks/useWeekEditor';
@@ -12,7 +12,6 @@ import { DayBar } from './DayBar';
 
 /** Whole weeks to begin from. Choosing one fills the draft and sends nothing. */
 export function Starters({ editor }: { editor: WeekEditor }) {
-  const { t } = useTranslation();
   const { largeText } = useLayout();
   const { key, startingC, scale } = editor;
 

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@boiler/shared/clock';
 import { wallClockAt } from '@boiler/shared/schedule/wallClock';
 import { DAYS, intervalsOn, type Day } from '@boiler/shared/schedule/wallTime';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useNow } from '../../hooks/useNow';
@@ -54,7 +54,6 @@ interface RowProps {
 }
 
 function DayRow({ editor, day, nameWidth, now }: RowProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const intervals = intervalsOn(editor.draft.days, day);
   const isToday = now !== undefined;

@@ -5,7 +5,7 @@ import {
   SCALDING_ABOVE_C,
   staysLukewarm,
 } from '@boiler/shared/schedule/hotWater';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useNow } from '../../hooks/useNow';
 import type { WeekEditor } from '../../hooks/useWeekEditor';
 import { clockText, setpointText } from '../../utils/format';
@@ -14,7 +14,6 @@ import { Note } from '../ui/Note';
 
 /** What the bars mean, and advice that never stands in the way of saving. */
 export function WeekNotes({ editor }: { editor: WeekEditor }) {
-  const { t } = useTranslation();
   const { key, baseC, draft } = editor;
   const { range, gapC, unit } = editor.scale;
   const isHotWater = key.circuit === 'dhw';
@@ -47,7 +46,6 @@ export function WeekNotes({ editor }: { editor: WeekEditor }) {
 
 /** Draws nothing while the phone's clock and the boiler's agree. */
 export function ZoneNote({ timeZone }: { timeZone: string }) {
-  const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
   const place = distantPlace(timeZone, now);
   if (place === null) return null;

@@ -1,6 +1,6 @@
 import { nameSchema } from '@boiler/shared/contract/user';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { changeAccount } from '../../store/accountStore';
 import { EditSheet } from '../EditSheet';
 import { ListRow } from '../ui/ListRow';
@@ -9,7 +9,6 @@ import { EditableRow } from './EditableRow';
 import type { AccountProps } from './settings.types';
 
 export function AccountGroup({ user, editable }: AccountProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <RowGroup title={t('settings.app.account')}>

@@ -2,7 +2,7 @@ import { timeZoneSchema } from '@boiler/shared/contract/common';
 import { nameSchema } from '@boiler/shared/contract/user';
 import { useNavigation } from '@react-navigation/native';
 import { getCalendars } from 'expo-localization';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { sendCommand, useRequested } from '../../store/commandStore';
 import { changeDevice } from '../../store/deviceStore';
 import { EditSheet } from '../EditSheet';
@@ -14,7 +14,6 @@ import { EditableRow } from './EditableRow';
 import type { SettingsProps } from './settings.types';
 
 export function ControllerGroup({ device, editable }: SettingsProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const cloudSummary = device.cloudEnabled
     ? t('settings.device.cloudSummary', { seconds: device.reportIntervalS })
@@ -50,7 +49,6 @@ export function ControllerGroup({ device, editable }: SettingsProps) {
 }
 
 function TimeZoneRow({ device, editable }: SettingsProps) {
-  const { t } = useTranslation();
   const { payload, pending } = useRequested(device.id, 'settings');
   const requested = pending ? payload?.timeZone : undefined;
   const phoneZone = getCalendars()[0].timeZone;

@@ -1,9 +1,9 @@
 import { emailSchema } from '@boiler/shared/contract/common';
 import type { InvitedShare } from '@boiler/shared/contract/share';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Platform, Share } from 'react-native';
 import { z } from 'zod';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -18,7 +18,6 @@ const formSchema = z.object({ email: emailSchema });
 
 /** Asks whom to invite, then shows their link. One sheet does both: iOS opens none while another closes. */
 export function InvitationSheet({ deviceId, onClose }: { deviceId: string; onClose: () => void }) {
-  const { t } = useTranslation();
   const [share, setShare] = useState<InvitedShare>();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -67,7 +66,6 @@ export function InvitationSheet({ deviceId, onClose }: { deviceId: string; onClo
 }
 
 function PassOnButton({ link }: { link: string }) {
-  const { t } = useTranslation();
   const [copied, setCopied] = useState(false);
 
   // Desktop browsers have no share sheet.

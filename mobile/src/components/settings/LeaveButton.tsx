@@ -1,6 +1,6 @@
 import type { Device } from '@boiler/shared/contract/device';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRefusal } from '../../hooks/useRefusal';
 import { useAccount } from '../../store/accountStore';
 import { leaveDevice } from '../../store/shareStore';
@@ -8,7 +8,6 @@ import { ConfirmSheet } from '../ConfirmSheet';
 import { Button } from '../ui/Button';
 
 export function LeaveButton({ device, onLeft }: { device: Device; onLeft: () => void }) {
-  const { t } = useTranslation();
   const email = useAccount().data?.email;
   const refusal = useRefusal(device.id, 'leave');
   const [asking, setAsking] = useState(false);

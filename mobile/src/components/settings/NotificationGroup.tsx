@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useSubmit } from '../../hooks/useSubmit';
 import { changeAccount } from '../../store/accountStore';
 import {
@@ -16,7 +16,6 @@ import type { AccountProps } from './settings.types';
 
 /** What to say about a closed app, where no push can wake it. */
 function useClosedAppNote() {
-  const { t } = useTranslation();
   const { push, mail, backgroundCheck } = useNotificationStore();
   if (push) return undefined;
   if (mail) return t('settings.notifications.mailOnly');
@@ -24,7 +23,6 @@ function useClosedAppNote() {
 }
 
 export function NotificationGroup({ user: { notifyAlarms }, editable }: AccountProps) {
-  const { t } = useTranslation();
   const permission = useNotificationStore((state) => state.permission);
   const closedAppNote = useClosedAppNote();
   const test = useSubmit(sendTestNotification);

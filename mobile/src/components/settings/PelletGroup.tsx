@@ -1,5 +1,5 @@
 import { pelletSettingsSchema } from '@boiler/shared/contract/device';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useSubmit } from '../../hooks/useSubmit';
 import { changeDevice } from '../../store/deviceStore';
 import { statusStore } from '../../store/statusStore';
@@ -19,7 +19,6 @@ const AMOUNTS = [
 ] as const;
 
 export function PelletGroup({ device, editable }: SettingsProps) {
-  const { t } = useTranslation();
   const hasSensor = statusStore.useSelected(
     [device.id],
     (status) => typeof status?.pelletLevelPct === 'number',

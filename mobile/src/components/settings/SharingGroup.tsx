@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { revokeShare, shareStore } from '../../store/shareStore';
 import { colors } from '../../theme';
 import { ConfirmSheet } from '../ConfirmSheet';
@@ -9,7 +9,6 @@ import { InvitationSheet } from './InvitationSheet';
 import type { SettingsProps } from './settings.types';
 
 export function SharingGroup({ device, editable }: SettingsProps) {
-  const { t } = useTranslation();
   const { data: shares, failure } = shareStore.useEntry(device.id);
 
   return (

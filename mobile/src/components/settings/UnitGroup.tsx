@@ -1,5 +1,5 @@
 import { tempUnitSchema } from '@boiler/shared/contract/user';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useSubmit } from '../../hooks/useSubmit';
 import { changeAccount } from '../../store/accountStore';
 import { ChoiceRow } from '../ui/ChoiceRow';
@@ -7,7 +7,6 @@ import { RowGroup } from '../ui/RowGroup';
 import type { AccountProps } from './settings.types';
 
 export function UnitGroup({ user, editable }: AccountProps) {
-  const { t } = useTranslation();
   const { submit, error } = useSubmit(changeAccount);
   return (
     <RowGroup

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { useTabs } from '../../hooks/useTabs';
 import { alarmStore } from '../../store/alarmStore';
@@ -11,7 +11,6 @@ import type { PartProps } from './status.types';
 
 /** Takes the top of the Status tab. Clearing is left to the Alarms tab. */
 export function ActiveAlarms(part: PartProps) {
-  const { t } = useTranslation();
   const tabs = useTabs();
   const { data: alarms = [] } = alarmStore.useEntry(part.deviceId);
   const label = t('status.alarm.see', { count: alarms.length });

@@ -1,6 +1,6 @@
 import type { Alarm } from '@boiler/shared/contract/alarm';
+import { t } from 'i18next';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBoilerCalendar } from '../../hooks/useBoilerCalendar';
 import { colors, space } from '../../theme';
@@ -21,7 +21,6 @@ interface Props extends PartProps {
 
 /** Active alarms, each with its code, its time and what to check. */
 export function AlarmCard({ deviceId, stale, alarms, children }: Props) {
-  const { t } = useTranslation();
   const { momentOf } = useBoilerCalendar(deviceId);
   const [first] = alarms;
   if (!first) return null;

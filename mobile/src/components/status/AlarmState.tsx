@@ -1,5 +1,5 @@
 import type { Mode } from '@boiler/shared/contract/status';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { alarmStore } from '../../store/alarmStore';
 import { colors, space } from '../../theme';
@@ -24,7 +24,6 @@ function stateWithoutAlarms(known: boolean, mode: Mode | undefined): keyof typeo
 
 /** One line that says whether all is well. */
 export function AlarmState({ deviceId, stale, mode }: PartProps & { mode: Mode | undefined }) {
-  const { t } = useTranslation();
   const { data: alarms } = alarmStore.useEntry(deviceId);
 
   if (alarms?.[0]) {

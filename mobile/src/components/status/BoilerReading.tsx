@@ -1,6 +1,6 @@
 import type { TempUnit } from '@boiler/shared/contract/user';
 import { shownReading } from '@boiler/shared/rules/units';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBoilerCalendar } from '../../hooks/useBoilerCalendar';
 import { useLayout } from '../../hooks/useLayout';
@@ -58,7 +58,6 @@ function Numerals({
 
 /** The screen's leading number: the boiler's water against its target. */
 export function BoilerReading({ onChart, ...part }: ChartingProps) {
-  const { t } = useTranslation();
   const { largeText } = useLayout();
   const { name, celsius, targetC, trend, unit, spoken } = useTemperature(part, 'boiler');
   const { momentOf } = useBoilerCalendar(part.deviceId);

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
@@ -28,7 +28,6 @@ const BREATHING: CSSAnimationProperties = {
 
 /** The burner's power. Its flame moves only while the fire is known to burn. */
 export function BurnerRing({ deviceId, stale, onChart }: ChartingProps) {
-  const { t } = useTranslation();
   const still = useReducedMotion();
   const diameter = RING_SIZE * Math.min(useFontScale(), 2);
   const power = statusStore.useSelected([deviceId], (snapshot) => snapshot?.powerPct ?? null);

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { Touchable } from '../ui/Touchable';
 
@@ -12,7 +12,6 @@ interface Props extends Pick<ViewProps, 'children' | 'style'> {
 
 /** A reading that a tap puts in the chart. The button takes its name from the reading. */
 export function ChartButton({ spoken, onPress, place, ...face }: Props) {
-  const { t } = useTranslation();
   return (
     <Touchable accessibilityHint={t('status.chartIt')} onPress={onPress} style={place}>
       <View role="img" aria-label={spoken} {...face} />

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFreshness } from '../../hooks/useFreshness';
 import { useLayout } from '../../hooks/useLayout';
@@ -24,7 +24,6 @@ import { spokenFacts } from './wording';
 
 /** A boiler in the list. It has no label of its own, so that a screen reader says all that it shows. */
 export function DeviceCard({ deviceId, onPress }: { deviceId: string; onPress: () => void }) {
-  const { t } = useTranslation();
   const { largeText } = useLayout();
   const unit = useTempUnit();
   const stale = !useFreshness(deviceId).live;

@@ -1,7 +1,7 @@
 import { clamp } from '@boiler/shared/rules/ranges';
 import { fractionOf, gaugeScale } from '@boiler/shared/status/gauge';
+import { t } from 'i18next';
 import { memo, useId } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useTempUnit } from '../../store/accountStore';
@@ -36,7 +36,6 @@ interface Props {
 
 /** A tick for each degree, lit up to the reading, and a tall mark at the target. */
 export const Gauge = memo(function Gauge({ reachedC, targetC, stale }: Props) {
-  const { t } = useTranslation();
   const unit = useTempUnit();
   const scale = gaugeScale(reachedC, targetC);
   const share = targetC === null ? 0.5 : clamp(fractionOf(targetC, scale), { min: 0.1, max: 0.9 });

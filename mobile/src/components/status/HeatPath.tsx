@@ -1,5 +1,5 @@
 import type { Output } from '@boiler/shared/contract/status';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFontScale } from '../../hooks/useFontScale';
 import { statusStore } from '../../store/statusStore';
@@ -20,7 +20,6 @@ const LARGEST_DRAWN_SCALE = 1.1;
 /** The six outputs in the order that the heat takes: fuel and air, the burner, the pumps. */
 export function HeatPath(props: ChartingProps) {
   const { deviceId, stale } = props;
-  const { t } = useTranslation();
   const stacked = useFontScale() > LARGEST_DRAWN_SCALE;
   const outputs = statusStore.useSelected([deviceId], (snapshot) => snapshot?.outputs ?? {});
 

@@ -1,5 +1,5 @@
 import type { Hint } from '@boiler/shared/contract/status';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { statusStore } from '../../store/statusStore';
 import { colors, space } from '../../theme';
@@ -19,7 +19,6 @@ const ICONS: Record<Hint, IconName> = {
 
 /** Quiet on purpose: no red, no edge and no code, so that none is taken for the boiler's own alarm. */
 export function Hints({ deviceId, stale }: PartProps) {
-  const { t } = useTranslation();
   const hints = statusStore.useSelected([deviceId], (snapshot) => snapshot?.hints ?? []);
   if (hints.length === 0) return null;
   return (

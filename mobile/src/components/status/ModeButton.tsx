@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@boiler/shared/clock';
 import type { Mode } from '@boiler/shared/contract/status';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useBoilerCalendar } from '../../hooks/useBoilerCalendar';
 import { useNow } from '../../hooks/useNow';
@@ -23,7 +23,6 @@ interface Props extends PartProps {
 
 /** The mode and how long it has lasted. A tap explains it. */
 export function ModeButton({ deviceId, stale, mode, since }: Props) {
-  const { t } = useTranslation();
   const [explaining, setExplaining] = useState(false);
   const { momentOf } = useBoilerCalendar(deviceId);
   const now = useNow(MINUTE_MS);

@@ -1,5 +1,5 @@
 import type { Mode } from '@boiler/shared/contract/status';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { MODE_LOOK } from '../../constants/modes';
 import { Pill } from '../ui/Pill';
 import { textInk } from './ink';
@@ -12,7 +12,6 @@ interface Props {
 }
 
 export function ModePill({ mode, stale, text }: Props) {
-  const { t } = useTranslation();
   const { color, icon } = MODE_LOOK[mode];
   const state = text ?? t(`common.mode.${mode}`);
   return (

@@ -1,6 +1,6 @@
 import type { Output } from '@boiler/shared/contract/status';
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, tint } from '../../theme';
 import { Icon, type IconName } from '../ui/Icon';
@@ -31,7 +31,6 @@ interface Props {
 }
 
 export const OutputChip = memo(function OutputChip({ output, running, stale, wide }: Props) {
-  const { t } = useTranslation();
   const roomy = useRoomyColumn();
   const state = running === undefined ? 'unknown' : running ? 'on' : 'off';
   const name = t(`status.path.output.${output}`);

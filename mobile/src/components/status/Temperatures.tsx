@@ -1,6 +1,6 @@
 import { sensorSchema } from '@boiler/shared/contract/status';
 import type { TemperatureSeries } from '@boiler/shared/status/series';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useLayout } from '../../hooks/useLayout';
 import { statusStore } from '../../store/statusStore';
 import { colors } from '../../theme';
@@ -22,7 +22,6 @@ function TemperatureTile({
   onChart,
   ...part
 }: ChartingProps & { series: TemperatureSeries; snug?: boolean }) {
-  const { t } = useTranslation();
   const { name, celsius, targetC, trend, unit, spoken } = useTemperature(part, series);
   const isMissing = celsius === null;
   const target = t('status.ofTarget', { value: setpointText(targetC, unit) });
@@ -60,7 +59,6 @@ export function MainTemperatures(props: ChartingProps) {
 
 /** Those that only some installations have. */
 export function MoreTemperatures(props: ChartingProps) {
-  const { t } = useTranslation();
   const fitted = statusStore.useSelected([props.deviceId], (snapshot) =>
     sensorSchema.options.filter((sensor) => snapshot?.sensors[sensor] !== undefined),
   );

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useBoilerCalendar } from '../../hooks/useBoilerCalendar';
 import { todayStore } from '../../store/historyStore';
 import { dayText } from '../../utils/format';
@@ -9,7 +9,6 @@ import { percentText, spokenFacts, spokenPercent } from './wording';
 
 /** Titled by the day that they were fetched on, since cached figures may be yesterday's. */
 export function TodayFigures({ deviceId, stale }: PartProps) {
-  const { t } = useTranslation();
   const { today, timeZone } = useBoilerCalendar(deviceId);
   const { data } = todayStore.useEntry(deviceId);
   if (!data) return null;

@@ -1,5 +1,5 @@
 import type { Trend } from '@boiler/shared/status/trend';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { colors, space } from '../../theme';
 import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -12,7 +12,6 @@ const ARROWS: Record<Trend, IconName> = {
 };
 
 export function TrendLabel({ trend, leading }: { trend: Trend; leading?: boolean }) {
-  const { t } = useTranslation();
   const color = leading ? colors.text : colors.secondary;
   return (
     <Row gap={space.xs}>

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { useBoilerCalendar } from '../../hooks/useBoilerCalendar';
 import { statusStore } from '../../store/statusStore';
@@ -15,7 +15,6 @@ interface Props {
 
 /** For whoever cannot pull to refresh: a browser, a keyboard or a screen reader. */
 export function UpdateLine({ deviceId, ...refresh }: Props) {
-  const { t } = useTranslation();
   const { momentOf } = useBoilerCalendar(deviceId);
   const moment = statusStore.useSelected(
     [deviceId],

@@ -1,5 +1,5 @@
 import { targetIn, valueIn, type TemperatureSeries } from '@boiler/shared/status/series';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useTempUnit } from '../../store/accountStore';
 import { useTrend } from '../../store/historyStore';
 import { statusStore } from '../../store/statusStore';
@@ -9,7 +9,6 @@ import { spokenFacts } from './wording';
 
 /** One temperature with its target and its trend, and all three as a screen reader says them. */
 export function useTemperature({ deviceId, stale }: PartProps, series: TemperatureSeries) {
-  const { t } = useTranslation();
   const unit = useTempUnit();
   const { celsius, targetC } = statusStore.useSelected([deviceId], (snapshot) => ({
     celsius: snapshot ? valueIn(snapshot, series) : null,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space } from '../../theme';
@@ -20,7 +20,6 @@ interface Props {
 }
 
 export function ScreenHeader({ title, subtitle, root, onBack, children }: Props) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
 

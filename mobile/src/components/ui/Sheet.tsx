@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +21,6 @@ interface Props {
 
 /** A bottom sheet. It is open for as long as it is rendered. */
 export function Sheet({ title, subtitle, onClose, dirty, children, footer }: Props) {
-  const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const still = useReducedMotion();
 

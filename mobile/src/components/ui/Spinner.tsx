@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { ActivityIndicator } from 'react-native';
 import { colors } from '../../theme';
 
@@ -9,7 +9,6 @@ interface Props {
 }
 
 export function Spinner({ label, color = colors.secondary }: Props) {
-  const { t } = useTranslation();
   return (
     <ActivityIndicator
       accessible

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius } from '../../theme';
 import { haptics } from '../../utils/haptics';
@@ -20,7 +20,6 @@ interface Props {
 }
 
 export function StepButton({ name, direction, onStep, disabled, style }: Props) {
-  const { t } = useTranslation();
   const [held, setHeld] = useState(false);
   // A button that reaches its limit under the finger never hears of the release.
   if (held && disabled) setHeld(false);
