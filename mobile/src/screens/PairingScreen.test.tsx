@@ -1,8 +1,8 @@
 import { toInstant } from '@boiler/shared/clock';
 import { sampleDevice } from '@boiler/shared/testing/samples';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import Wifi from 'react-native-wifi-reborn';
 import { noAnswer, refusal, Reply, server } from '../testing/fakeServer';
 import { boilerPath, DEVICE, givenHousehold, pass, renderApp } from '../testing/renderApp';
@@ -78,6 +78,18 @@ test('Back from a later step leads to the serial as it was typed, to be correcte
   expect(server.seen(PAIR).at(-1)?.body).toMatchObject({ serial: 'AB12345678', code: '482913' });
   expect(boilerIsOpen()).toBe(true);
 });
+
+if (Platform.OS === 'android') {
+  test('the phone’s own Back leads to the serial too, and from there to the list', async () => {
+    const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    await identify('AB12345679');
+    await pressBack();
+    expect(screen.getByLabelText('Serial')).toHaveDisplayValue('AB12345679');
+
+    await pressBack();
+    expect(screen.getByText('No controllers yet')).toBeOnTheScreen();
+  });
+}
 
 test('the password goes over the hotspot to the controller, and nowhere else', async () => {
   await identify();

@@ -6,6 +6,7 @@ import { IdentifyStep } from '../components/pairing/IdentifyStep';
 import { WaitStep } from '../components/pairing/WaitStep';
 import { WifiStep } from '../components/pairing/WifiStep';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { useHardwareBack } from '../hooks/useHardwareBack';
 import { showToast } from '../store/toastStore';
 import type { ScreenProps } from '../types/navigation.types';
 import type { Failure } from '../utils/failure';
@@ -16,14 +17,15 @@ type Progress =
 
 export function PairingScreen({ route, navigation }: ScreenProps<'Pairing'>) {
   const [progress, setProgress] = useState<Progress>({ step: 1 });
+  // A mistyped serial looks like a controller that is not online yet, and shows only later.
+  const backToSerial =
+    progress.step === 1 ? undefined : () => setProgress({ step: 1, request: progress.request });
+  useHardwareBack(backToSerial);
   const header = (
     <ScreenHeader
       title={t('pairing.title')}
       subtitle={t('pairing.step', { step: progress.step })}
-      // A mistyped serial looks like a controller that is not online yet, and shows only later.
-      onBack={
-        progress.step === 1 ? undefined : () => setProgress({ step: 1, request: progress.request })
-      }
+      onBack={backToSerial}
     />
   );
 
