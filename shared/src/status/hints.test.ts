@@ -36,6 +36,14 @@ describe('frost risk', () => {
     expect(hintsAfter(outdoors(-1, 2))).toEqual(['frostRisk']);
     expect(hintsAfter(outdoors(-1, 4, 2))).toEqual([]);
   });
+
+  it('holds for ten minutes while the sensor gives no reading, unless the boiler heats again', () => {
+    const frost = { ...off, outdoorTempC: -8 };
+    const unread = { ...off, outdoorTempC: null };
+    expect(hintsAfter([frost, ...repeat(10, unread)])).toEqual(['frostRisk']);
+    expect(hintsAfter([frost, ...repeat(11, unread)])).toEqual([]);
+    expect(hintsAfter([frost, { outdoorTempC: null }])).toEqual([]);
+  });
 });
 
 describe('on but cold', () => {
@@ -49,6 +57,13 @@ describe('on but cold', () => {
   it('starts the hour again after a warm reading or a long silence', () => {
     expect(hintsAfter([...repeat(61, cold), {}, cold])).toEqual([]);
     expect(hintsAfter([cold, cold], 120)).toEqual([]);
+  });
+
+  it('counts on through a sensor that drops out for up to ten minutes', () => {
+    const unread = { boilerTempC: null };
+    expect(hintsAfter(repeat(31, cold, unread))).toEqual(['onButCold']);
+    expect(hintsAfter([...repeat(61, cold), ...repeat(11, unread)])).toEqual([]);
+    expect(hintsAfter([...repeat(55, cold), ...repeat(9, unread)])).toEqual([]);
   });
 
   it.each<Changes>([
